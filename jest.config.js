@@ -1,0 +1,32 @@
+const preset = require('@react-native/jest-preset');
+
+// These packages publish ES modules or JSX, which Jest must transform.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@notifee',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {...preset.haste, defaultPlatform: platform},
+    testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/out/', '<rootDir>/server/'],
+    setupFiles: ['<rootDir>/__tests__/support/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+    transform: {'^.+\\.(jsx|mjs)$': 'babel-jest'},
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
+};

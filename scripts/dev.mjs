@@ -1,0 +1,33 @@
+// Starts the API, Metro and the browser preview. When one exits, all stop.
+import {parseArgs} from 'node:util';
+import concurrently from 'concurrently';
+
+// `npm run dev -- --host 0.0.0.0` lets a phone on the same network reach the API.
+const {host} = parseArgs({
+  options: {host: {type: 'string', default: '127.0.0.1'}},
+}).values;
+
+console.log(`
+  Preview  http://localhost:5173
+  API      http://localhost:8000
+  Metro    http://localhost:8081
+`);
+
+const {result} = concurrently(
+  [
+    {
+      name: 'api',
+      command: `.venv/bin/python -m dev --host ${host} --port 8000`,
+      cwd: 'server',
+      env: {PYTHONUNBUFFERED: '1'},
+    },
+    {name: 'metro', command: 'react-native start --no-interactive'},
+    {name: 'preview', command: 'vite dev/preview'},
+  ],
+  {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
+);
+
+// concurrently has already printed which command failed.
+result.catch(() => {
+  process.exitCode = 1;
+});
