@@ -1,3 +1,29 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#]+[^\s?#]*$/;
+
+/** Stops a release bundle, and with it the Gradle or Xcode build. */
+function validateReleaseApiUrl(apiUrl = '') {
+  if (!HTTPS_URL_PATTERN.test(apiUrl)) {
+    throw new Error(
+      `A release build requires WELLMET_API_URL to be an https:// URL, received "${apiUrl}". See docs/phone-builds.md.`,
+    );
+  }
+}
+
+module.exports = api => {
+  if (api.env('production')) {
+    validateReleaseApiUrl(process.env.WELLMET_API_URL);
+  }
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    env: {
+      production: {
+        plugins: [
+          [
+            'transform-inline-environment-variables',
+            {include: ['WELLMET_API_URL']},
+          ],
+        ],
+      },
+    },
+  };
 };

@@ -1,0 +1,19 @@
+import {createPaymentProvider} from '../../src/adapters/payment/createPaymentProvider';
+import {datePicker} from './datePicker';
+import {photoPicker} from './photoPicker';
+import {qrScanner} from './qrScanner';
+import {systemSettings} from './systemSettings';
+import TestPaymentSheet from './TestPaymentSheet';
+import {tokenStore} from './tokenStore';
+
+/** Creates the `adapters` prop of App for the browser preview. */
+export function createStandIns() {
+  return {
+    datePicker,
+    paymentProvider: createPaymentProvider(TestPaymentSheet),
+    photoPicker,
+    qrScanner,
+    systemSettings,
+    tokenStore,
+  };
+}
