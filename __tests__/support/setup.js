@@ -1,11 +1,33 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import {format} from 'node:util';
-import {cleanupAsync, configure, screen} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  focusManager,
+  notifyManager,
+  onlineManager,
+} from '@tanstack/react-query';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  screen,
+} from '@testing-library/react-native';
 import {setApiUrl} from '../../src/config/apiUrl';
+import {httpClient, setSessionToken} from '../../src/services/httpClient';
+import {setServerTime} from '../../src/services/serverClock';
 import {findUnlabelledControls} from './accessibility';
+import {fakeApi} from './fakeApi';
+import {fakeSocket} from './fakeSocket';
+
+jest.mock('socket.io-client', () => ({
+  io: require('./fakeSocket').createFakeClientSocket,
+}));
 
 setApiUrl('https://api.wellmet.example');
+httpClient.defaults.adapter = fakeApi.handleRequest;
 configure({asyncUtilTimeout: 10_000});
+// React Query notifies components from a timer, outside the test's own act() calls.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 // `screen` is this placeholder object until a test renders.
 const emptyScreen = screen;
@@ -18,6 +40,16 @@ function recordConsoleMessage(...parts) {
 function isTreeMounted() {
   return screen !== emptyScreen && screen.toJSON() !== null;
 }
+
+beforeEach(async () => {
+  fakeApi.reset();
+  fakeSocket.reset();
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
+  setServerTime(Date.now());
+  setSessionToken(null);
+  await AsyncStorage.clear();
+});
 
 // A test that expects a message replaces the spy: jest.spyOn(console, 'error').mockImplementation().
 beforeEach(() => {

@@ -1,0 +1,2 @@
+/** @type {import('./index').RouteDefinition[]} */
+export const notificationRoutes = [];

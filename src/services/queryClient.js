@@ -1,0 +1,25 @@
+import {QueryClient} from '@tanstack/react-query';
+
+function shouldRetryQuery(failureCount, error) {
+  return error.status >= 500 && failureCount < 1;
+}
+
+/**
+ * Requests are attempted while offline too, and fail with the code 'offline'.
+ * React Query's default would pause them, and send a purchase much later.
+ */
+export function createQueryClient(queryOptions) {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A garbage-collected query would also leave the offline storage.
+        gcTime: Infinity,
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: shouldRetryQuery,
+        ...queryOptions,
+      },
+      mutations: {gcTime: Infinity, networkMode: 'always'},
+    },
+  });
+}

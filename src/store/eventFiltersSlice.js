@@ -1,0 +1,9 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const eventFiltersSlice = createSlice({
+  name: 'eventFilters',
+  initialState: {},
+  reducers: {},
+});
+
+export default eventFiltersSlice.reducer;
