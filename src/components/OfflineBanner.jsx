@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {useIsOffline} from '../hooks/useIsOffline';
+import {spacing} from '../theme';
+import Chip from './Chip';
+
+export default function OfflineBanner({message = "You're offline", style}) {
+  const isOffline = useIsOffline();
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, style]}>
+      <Chip
+        icon="cloud-offline-outline"
+        tone="accent"
+        label={message}
+        style={styles.chip}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md, marginHorizontal: spacing.lg},
+  chip: {
+    minHeight: 32,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    borderRadius: 16,
+  },
+});

@@ -1,0 +1,107 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
+import {
+  Animated,
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {useTransitionValue} from '../../hooks/useTransitionValue';
+import {colors, durations} from '../../theme';
+
+/** Stays true after `isVisible` turns false, for the length of the exit animation. */
+function useIsMounted(isVisible) {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+
+  useEffect(() => {
+    if (isVisible || !isMounted) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsMounted(false), durations.medium);
+    return () => clearTimeout(timer);
+  }, [isVisible, isMounted]);
+
+  return isMounted;
+}
+
+/** Calls `onClose` on Android Back, and when another screen covers the owning screen. */
+function useCloseRequests(isVisible, onClose) {
+  const navigation = useContext(NavigationContext);
+  const requestClose = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    const removeBlurListener = navigation?.addListener('blur', () =>
+      requestClose(),
+    );
+    const backSubscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () =>
+            requestClose(),
+          )
+        : null;
+    return () => {
+      removeBlurListener?.();
+      backSubscription?.remove();
+    };
+  }, [isVisible, navigation]);
+}
+
+/**
+ * The backdrop and lifecycle of sheets and dialogs; `children(progress)` renders the content.
+ * It uses a Portal because iOS drops a native Modal that opens while another is closing.
+ */
+export default function Overlay({isVisible, onClose, style, children}) {
+  const isMounted = useIsMounted(isVisible);
+  const progress = useTransitionValue(isVisible, {isAnimatedOnMount: true});
+  useCloseRequests(isVisible, onClose);
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  if (!isMounted) {
+    return null;
+  }
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={!isVisible}
+        accessibilityViewIsModal={isVisible}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, !isVisible && styles.closing, style]}>
+        <Animated.View style={[StyleSheet.absoluteFill, {opacity: progress}]}>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={styles.backdrop}
+          />
+        </Animated.View>
+        {children(progress)}
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: {pointerEvents: 'none'},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+});

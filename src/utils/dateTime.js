@@ -1,0 +1,60 @@
+// The 10-year build is 60 KB; the full time zone data is 729 KB.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
+const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
+
+/** Returns `instant` in the IANA `timeZone`, or in the device's zone when that is omitted. */
+export function toZonedMoment(instant, timeZone) {
+  return timeZone ? moment(instant).tz(timeZone) : moment(instant);
+}
+
+/** Returns the local time in `timeZone` as 'YYYY-MM-DDTHH:mm'. */
+export function toWallClock(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format(WALL_CLOCK_FORMAT);
+}
+
+/** Inverse of toWallClock. Returns an ISO 8601 string in UTC. */
+export function toInstant(wallClock, timeZone) {
+  return moment.tz(wallClock, WALL_CLOCK_FORMAT, timeZone).toISOString();
+}
+
+export function getTimeZoneNames() {
+  return moment.tz.names();
+}
+
+export function formatTime(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('h:mm a');
+}
+
+export function formatDate(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('ddd D MMM');
+}
+
+export function formatLongDate(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('dddd D MMMM');
+}
+
+export function formatDayMonth(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('D MMM');
+}
+
+export function formatFullDate(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('D MMMM YYYY');
+}
+
+export function formatDateTime(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('ddd D MMM, h:mm a');
+}
+
+export function formatWeekdayTime(instant, timeZone) {
+  return toZonedMoment(instant, timeZone).format('ddd h:mm a');
+}
+
+export function formatTimeRange(startsAt, endsAt, timeZone) {
+  return `${formatTime(startsAt, timeZone)} – ${formatTime(endsAt, timeZone)}`;
+}
+
+/** Formats a zoneless 'HH:mm' value. */
+export function formatTimeOfDay(time) {
+  return formatTime(moment.utc(time, 'HH:mm'));
+}
