@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Keychain from 'react-native-keychain';
+
+import {tokenStore} from '../../src/adapters/tokenStore';
+
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock'},
+    STORAGE_TYPE: {AES_GCM_NO_AUTH: 'no-authentication'},
+    getGenericPassword: async ({service}) => entries.get(service) ?? false,
+    setGenericPassword: jest.fn(async (username, password, {service}) => {
+      entries.set(service, {username, password});
+    }),
+    resetGenericPassword: async ({service}) => entries.delete(service),
+    getAllGenericPasswordServices: async () => [...entries.keys()],
+  };
+});
+
+test('returns the stored token', async () => {
+  await tokenStore.setToken('token-1');
+
+  expect(await tokenStore.getToken()).toBe('token-1');
+});
+
+test('returns null after the token is cleared', async () => {
+  await tokenStore.setToken('token-1');
+
+  await tokenStore.clearToken();
+
+  expect(await tokenStore.getToken()).toBeNull();
+});
+
+test('deletes a token that an earlier installation left in the keychain', async () => {
+  await tokenStore.setToken('token-1');
+  await AsyncStorage.clear();
+
+  expect(await tokenStore.getToken()).toBeNull();
+  expect(await Keychain.getAllGenericPasswordServices()).toEqual([]);
+});
+
+test('stores the token where a background task can read it', async () => {
+  await tokenStore.setToken('token-1');
+
+  expect(Keychain.setGenericPassword.mock.lastCall[2]).toMatchObject({
+    accessible: 'after-first-unlock',
+    storage: 'no-authentication',
+  });
+});
