@@ -1,0 +1,11 @@
+"""Write openapi.json from the routes: python -m dev.export_openapi"""
+
+import json
+from pathlib import Path
+
+from wellmet.api import create_api
+
+OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+if __name__ == "__main__":
+    OPENAPI_PATH.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")

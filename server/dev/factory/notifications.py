@@ -1,0 +1,5 @@
+from dev.factory.bookings import BookingFactory
+
+
+class NotificationFactory(BookingFactory):
+    pass

@@ -1,0 +1,14 @@
+"""Sample data for an empty development database."""
+
+from dev.factory import Factory
+from dev.seed.bookings import create_bookings
+from dev.seed.events import create_events
+from dev.seed.people import create_people
+from wellmet.core.context import AppContext
+
+
+async def seed_database(context: AppContext) -> None:
+    factory = Factory(context)
+    people = await create_people(factory)
+    events = await create_events(factory)
+    await create_bookings(factory, events=events, people=people)

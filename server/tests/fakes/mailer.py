@@ -1,0 +1,12 @@
+from wellmet.adapters.mailer import MailDeliveryError
+
+
+class FakeMailer:
+    def __init__(self):
+        self.messages = []
+        self.is_available = True
+
+    async def send_message(self, message):
+        if not self.is_available:
+            raise MailDeliveryError("is_available=False")
+        self.messages.append(message)

@@ -1,0 +1,3 @@
+class FakePaymentGateway:
+    def __init__(self, settings):
+        self._settings = settings

@@ -1,0 +1,6 @@
+from wellmet.core.settings import Settings
+
+
+class StripeGateway:
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings

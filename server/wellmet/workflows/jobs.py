@@ -1,0 +1,3 @@
+from wellmet.core.jobs import Job
+
+JOBS: list[Job] = []
