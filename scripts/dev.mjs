@@ -2,14 +2,14 @@
 import {parseArgs} from 'node:util';
 import concurrently from 'concurrently';
 
-// `npm run dev -- --host 0.0.0.0` lets a phone on the same network reach the API.
+// For a real phone, pass this computer's LAN address: `npm run dev -- --host 192.168.1.20`.
 const {host} = parseArgs({
   options: {host: {type: 'string', default: '127.0.0.1'}},
 }).values;
 
 console.log(`
   Preview  http://localhost:5173
-  API      http://localhost:8000
+  API      http://${host}:8000
   Metro    http://localhost:8081
 `);
 
@@ -22,7 +22,11 @@ const {result} = concurrently(
       env: {PYTHONUNBUFFERED: '1'},
     },
     {name: 'metro', command: 'react-native start --no-interactive'},
-    {name: 'preview', command: 'vite dev/preview'},
+    {
+      name: 'preview',
+      command: 'vite dev/preview',
+      env: {VITE_API_URL: `http://${host}:8000`},
+    },
   ],
   {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
 );

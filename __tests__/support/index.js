@@ -1,0 +1,6 @@
+export * from './connectivity';
+export * from './fakeAdapters';
+export * from './fakeApi';
+export * from './fakeSocket';
+export * from './fixtures';
+export * from './renderScreen';

@@ -1,0 +1,7 @@
+import {useRealtimeConnection} from '../hooks/useRealtime';
+
+/** Runs the effects that last as long as the signed-in screens do. */
+export default function SessionEffects() {
+  useRealtimeConnection();
+  return null;
+}

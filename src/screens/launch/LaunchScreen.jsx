@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText, Button, Logo, Wallpaper} from '../../components';
+import {colors, spacing} from '../../theme';
+import {getErrorMessage} from '../../utils/errorMessages';
+
+/** Continues the native launch screen. `error` is a failure to load a user who is not saved. */
+export default function LaunchScreen({error, onRetry}) {
+  return (
+    <View style={styles.screen}>
+      <Wallpaper />
+      <Logo height={36} />
+      {error && (
+        <>
+          <AppText role="alert" color="onPrimaryMuted" align="center">
+            {getErrorMessage(error)}
+          </AppText>
+          <Button label="Try again" variant="onNavy" onPress={onRetry} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xxl,
+    backgroundColor: colors.primary,
+  },
+});
