@@ -1,0 +1,32 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {AppDriver} from './AppDriver';
+import {ServerDriver} from './ServerDriver';
+
+export {expect};
+
+/** Each test starts with an empty database, and fails on an uncaught error in the app. */
+export const test = baseTest.extend({
+  apiUrl: ['', {option: true}],
+
+  server: async ({request, apiUrl}, provideFixture) => {
+    const server = new ServerDriver(request, apiUrl);
+    await server.resetDatabase();
+    await provideFixture(server);
+  },
+
+  app: async ({page, server, baseURL}, provideFixture) => {
+    const app = new AppDriver(page, server, baseURL);
+    await provideFixture(app);
+    await app.restoreRequests();
+    expect(app.uncaughtErrors).toEqual([]);
+  },
+
+  /** A second phone. Its page is `otherApp.page`. */
+  otherApp: async ({browser, server, baseURL}, provideFixture) => {
+    const context = await browser.newContext();
+    const app = new AppDriver(await context.newPage(), server, baseURL);
+    await provideFixture(app);
+    await context.close();
+    expect(app.uncaughtErrors).toEqual([]);
+  },
+});
