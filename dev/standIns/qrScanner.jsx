@@ -3,11 +3,12 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import {Button} from '../../src/components';
+import {PRESENTATION_GAP_MS} from '../../src/screens/checkIn/usePresentationFilter';
 import {colors, radii, sizes, spacing, textStyles} from '../../src/theme';
 import {isPermissionDenied} from './permissions';
 
 const FRAME_INTERVAL_MS = 100;
-const PRESENTATION_DURATION_MS = 1500;
+const FRAME_COUNT = 8;
 const QR_CODE_SIZE = 124;
 
 function getPermission() {
@@ -20,12 +21,17 @@ function PresentedTicket({code, onFrame, onEnd}) {
   const handleEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
-    const intervalId = setInterval(() => handleFrame(), FRAME_INTERVAL_MS);
-    const timeoutId = setTimeout(() => handleEnd(), PRESENTATION_DURATION_MS);
-    return () => {
-      clearInterval(intervalId);
-      clearTimeout(timeoutId);
-    };
+    let timeoutId;
+    function reportFrame(frameNumber) {
+      handleFrame();
+      // After the last frame, wait until the app would count a new presentation.
+      timeoutId =
+        frameNumber < FRAME_COUNT
+          ? setTimeout(reportFrame, FRAME_INTERVAL_MS, frameNumber + 1)
+          : setTimeout(() => handleEnd(), PRESENTATION_GAP_MS);
+    }
+    reportFrame(1);
+    return () => clearTimeout(timeoutId);
   }, []);
 
   return (
