@@ -1,3 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-router = APIRouter(tags=["hosting"])
+from wellmet.auth.dependencies import require_staff
+from wellmet.hosting.event_router import router as event_router
+
+router = APIRouter(prefix="/staff", tags=["hosting"], dependencies=[Depends(require_staff)])
+router.include_router(event_router)
