@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -18,6 +18,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 from wellmet.core.models import Base, UuidPrimaryKey, create_enum_type
 from wellmet.users.models import Gender
 
+HOLD_DURATION = timedelta(minutes=10)
+OFFER_DURATION = timedelta(hours=2)
+# An attendee can cancel a ticket until this long before the event starts.
+CANCELLATION_CUTOFF = timedelta(hours=48)
+
 
 class BookingStatus(StrEnum):
     HELD = "held"
@@ -28,6 +33,21 @@ class BookingStatus(StrEnum):
 
 
 TICKET_STATUSES = (BookingStatus.PAID, BookingStatus.CHECKED_IN)
+
+
+class CancellationReason(StrEnum):
+    HOLD_EXPIRED = "hold_expired"
+    HOLD_RELEASED = "hold_released"
+    PAYMENT_DECLINED = "payment_declined"
+    OFFER_DECLINED = "offer_declined"
+    ATTENDEE = "attendee"
+    STAFF = "staff"
+    EVENT_CHANGED = "event_changed"
+    EVENT_CANCELLED = "event_cancelled"
+    ACCOUNT_DELETED = "account_deleted"
+    ACCOUNT_SUSPENDED = "account_suspended"
+    PROCESSOR_REFUND = "processor_refund"
+    DISPUTED = "disputed"
 
 
 class RotationSide(StrEnum):
@@ -61,10 +81,13 @@ class Booking(Base):
     # A waitlist offer, as opposed to a checkout hold.
     is_offer: Mapped[bool] = mapped_column(server_default=false())
     hold_expires_at: Mapped[datetime]
+    # The payment that bought the ticket, or else the latest payment attempt.
     payment_ref: Mapped[str | None]
     amount_pence: Mapped[int]
     created_at: Mapped[datetime]
     paid_at: Mapped[datetime | None]
+    cancelled_at: Mapped[datetime | None]
+    cancellation_reason: Mapped[CancellationReason | None]
     # The user's gender when the booking was made, which decides the quota that it counts in.
     quota_gender: Mapped[Gender | None]
     rotation_side: Mapped[RotationSide | None]
