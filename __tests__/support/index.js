@@ -3,4 +3,5 @@ export * from './fakeAdapters';
 export * from './fakeApi';
 export * from './fakeSocket';
 export * from './fixtures';
+export * from './interactions';
 export * from './renderScreen';

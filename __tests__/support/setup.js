@@ -18,6 +18,7 @@ import {setServerTime} from '../../src/services/serverClock';
 import {findUnlabelledControls} from './accessibility';
 import {fakeApi} from './fakeApi';
 import {fakeSocket} from './fakeSocket';
+import {clearQueryTimers} from './queryTimers';
 
 jest.mock('socket.io-client', () => ({
   io: require('./fakeSocket').createFakeClientSocket,
@@ -63,6 +64,7 @@ afterEach(async () => {
     ? findUnlabelledControls(screen.UNSAFE_root)
     : [];
   await cleanupAsync();
+  clearQueryTimers();
 
   expect({consoleMessages, unlabelledControls}).toEqual({
     consoleMessages: [],

@@ -1,6 +1,6 @@
 import {httpClient} from './httpClient';
 
-/** @typedef {import('./apiTypes').components['schemas']['User']} User */
+/** @typedef {import('./apiTypes').components['schemas']['UserResponse']} User */
 
 const SIGN_OUT_TIMEOUT_MS = 4000;
 

@@ -1,6 +1,6 @@
 import {httpClient} from './httpClient';
 
-/** @typedef {import('./apiTypes').components['schemas']['User']} User */
+/** @typedef {import('./apiTypes').components['schemas']['UserResponse']} User */
 /** @typedef {import('./apiTypes').components['schemas']['ProfileUpdate']} ProfileUpdate */
 
 /** @returns {Promise<User>} */

@@ -6,7 +6,7 @@ import {countCodePoints} from '../../utils/text';
 
 export const MAX_BIO_LENGTH = 300;
 export const MAX_PHOTO_COUNT = 4;
-const MAX_CITY_LENGTH = 80;
+const MAX_CITY_LENGTH = 60;
 const MINIMUM_AGE = 18;
 
 /** Yup's own min and max count UTF-16 units, and the server counts code points. */
@@ -29,25 +29,29 @@ export const profileSchema = object({
   firstName: string()
     .trim()
     .required('Enter your first name')
-    .test('length', 'Use 2 to 30 characters', createLengthTest(2, 30)),
+    .test(
+      'length',
+      'Use 2 to 30 characters for your name',
+      createLengthTest(2, 30),
+    ),
   birthDate: string()
     .required('Choose your date of birth')
     .test('adult', commonMessages.under_18, isAdultOrEmpty),
   gender: string().required('Choose your gender'),
-  interestedIn: array().min(1, 'Choose at least one'),
+  interestedIn: array().min(1, "Choose who you'd like to meet"),
   city: string()
     .trim()
     .required('Enter your home city')
     .test(
       'length',
-      `Use up to ${MAX_CITY_LENGTH} characters`,
+      `Keep your city to ${MAX_CITY_LENGTH} characters`,
       createLengthTest(1, MAX_CITY_LENGTH),
     ),
   bio: string()
     .trim()
     .test(
       'length',
-      `Use up to ${MAX_BIO_LENGTH} characters`,
+      `Keep your bio to ${MAX_BIO_LENGTH} characters`,
       createLengthTest(0, MAX_BIO_LENGTH),
     ),
   hasMatchingConsent: boolean().isTrue(

@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import {
+  buildErrorResponse,
+  buildNewUser,
+  buildStaffUser,
+  buildUser,
+  fakeApi,
+  fakeSocket,
+  getCurrentRoute,
+  goOffline,
+  goOnline,
+  pressButton,
+} from '../support';
+import {findTab, renderApp, signInThroughScreens} from '../support/renderApp';
+
+async function getSavedData() {
+  const keys = await AsyncStorage.getAllKeys();
+  return JSON.stringify(await AsyncStorage.getMany(keys));
+}
+
+function waitUntilSaved(text) {
+  return waitFor(async () => expect(await getSavedData()).toContain(text));
+}
+
+async function revokeToken() {
+  fakeApi.mockRoute('GET /me', buildErrorResponse(401, 'unauthenticated'));
+  await fakeSocket.dropConnection('io server disconnect');
+  await screen.findByLabelText('Your e-mail');
+}
+
+test('a returning user goes from sign-in to Events', async () => {
+  await renderApp({user: null});
+
+  await signInThroughScreens(buildUser());
+
+  expect(await findTab('Events')).toBeSelected();
+});
+
+test('a new user goes from sign-in to profile setup', async () => {
+  await renderApp({user: null});
+
+  await signInThroughScreens(buildNewUser());
+
+  expect(await screen.findByText('Save and see events')).toBeVisible();
+  expect(screen.queryByText(/Skip/)).toBeNull();
+});
+
+test('staff can skip profile setup', async () => {
+  await renderApp({user: null});
+  await signInThroughScreens(buildNewUser({role: 'staff'}));
+
+  await pressButton("Skip, I'm only hosting");
+
+  expect(await findTab('Host')).toBeVisible();
+});
+
+test('an attendee has no Host tab', async () => {
+  await renderApp();
+  await findTab('Events');
+
+  expect(screen.queryByRole('tab', {name: 'Host'})).toBeNull();
+});
+
+test('a cold start offline restores the saved user', async () => {
+  const user = buildStaffUser();
+  await renderApp({user});
+  await waitUntilSaved(user.email);
+  await screen.unmountAsync();
+  goOffline();
+
+  await renderApp({user});
+
+  expect(await findTab('Host')).toBeVisible();
+});
+
+test('a cold start offline with no saved user recovers by itself', async () => {
+  goOffline();
+  await renderApp();
+  await screen.findByText("You're offline");
+
+  goOnline();
+
+  expect(await findTab('Events')).toBeVisible();
+});
+
+test('a revoked token is removed and returns to Welcome', async () => {
+  const {adapters} = await renderApp();
+  await findTab('Events');
+
+  await revokeToken();
+
+  expect(getCurrentRoute().name).toBe('Welcome');
+  expect(await adapters.tokenStore.getToken()).toBeNull();
+});
+
+test('the end of a session removes the saved queries', async () => {
+  const user = buildUser();
+  await renderApp({user});
+  await waitUntilSaved(user.email);
+
+  await revokeToken();
+
+  expect(await getSavedData()).not.toContain(user.email);
+});

@@ -1,0 +1,50 @@
+import NetInfo from '@react-native-community/netinfo';
+import {onlineManager} from '@tanstack/react-query';
+import {AppState} from 'react-native';
+import {monitorConnectivity} from '../../src/services/connectivity';
+import {fakeApi} from '../support/fakeApi';
+
+let stopMonitoring;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  fakeApi.mockRoute('GET /health');
+  stopMonitoring = monitorConnectivity();
+});
+
+afterEach(() => {
+  stopMonitoring();
+  jest.useRealTimers();
+});
+
+test('losing the network means offline', () => {
+  const [notifyNetworkChange] = NetInfo.addEventListener.mock.lastCall;
+
+  notifyNetworkChange({isConnected: false});
+
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('returns online when the server answers a probe', async () => {
+  onlineManager.setOnline(false);
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('sends no probe while online', async () => {
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(fakeApi.getRequests('GET /health')).toEqual([]);
+});
+
+test('sends no probe in the background', async () => {
+  const [, notifyAppStateChange] = AppState.addEventListener.mock.lastCall;
+  onlineManager.setOnline(false);
+  notifyAppStateChange('background');
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(fakeApi.getRequests('GET /health')).toEqual([]);
+});
