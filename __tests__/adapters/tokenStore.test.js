@@ -3,19 +3,7 @@ import * as Keychain from 'react-native-keychain';
 
 import {tokenStore} from '../../src/adapters/tokenStore';
 
-jest.mock('react-native-keychain', () => {
-  const entries = new Map();
-  return {
-    ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock'},
-    STORAGE_TYPE: {AES_GCM_NO_AUTH: 'no-authentication'},
-    getGenericPassword: async ({service}) => entries.get(service) ?? false,
-    setGenericPassword: jest.fn(async (username, password, {service}) => {
-      entries.set(service, {username, password});
-    }),
-    resetGenericPassword: async ({service}) => entries.delete(service),
-    getAllGenericPasswordServices: async () => [...entries.keys()],
-  };
-});
+jest.mock('react-native-keychain', () => require('../support/fakeKeychain'));
 
 test('returns the stored token', async () => {
   await tokenStore.setToken('token-1');

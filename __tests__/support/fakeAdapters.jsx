@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 
 export function createFakeTokenStore({token = null} = {}) {
@@ -57,7 +57,11 @@ export function createFakeDatePicker() {
 
 /** Confirms the open date picker with value, 'YYYY-MM-DD' or 'HH:mm'. */
 export async function chooseDate(value) {
-  fireEvent(await screen.findByTestId('date-picker'), 'confirm', value);
+  await fireEventAsync(
+    await screen.findByTestId('date-picker'),
+    'confirm',
+    value,
+  );
 }
 
 export function createFakePaymentProvider() {

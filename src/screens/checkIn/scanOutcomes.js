@@ -5,6 +5,7 @@ const REFUSAL_TITLES = {
   wrong_event: 'Wrong event',
   ticket_not_paid: 'Not paid',
   ticket_refunded: 'Ticket refunded',
+  attendee_suspended: 'Account suspended',
   wrong_day: 'Not today',
   check_in_closed: 'Check-in closed',
   not_in_saved_roster: "Can't check this ticket",
