@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {
+  Button,
+  Footer,
+  NoticeCard,
+  PatternHeader,
+  QueryState,
+  Screen,
+  ScrollContent,
+} from '../../components';
+import {useDeleteAccount, useDeletionPreview} from '../../hooks/useAccount';
+import {formatAmount} from '../../utils/price';
+import MutationDialog from '../moderation/MutationDialog';
+import DeletionConsequences from './DeletionConsequences';
+
+function describeDeletion({refundPence, forfeitPence}) {
+  return [
+    refundPence > 0 &&
+      `We'll refund ${formatAmount(refundPence)} to your card.`,
+    forfeitPence > 0 &&
+      `You'll lose ${formatAmount(forfeitPence)} that it's too late to refund.`,
+    "Your profile, photos and chats can't be brought back.",
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function DeletionContent({preview, onRefresh}) {
+  const deleteAccount = useDeleteAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // A refund deadline can pass while this screen is open.
+  async function openConfirmation() {
+    await onRefresh();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        {preview.isLastStaff ? (
+          <NoticeCard
+            icon="clipboard"
+            title="You're the only staff member"
+            message="Make someone else staff in Host, under Members, before you go."
+          />
+        ) : (
+          <NoticeCard
+            icon="alert"
+            tone="error"
+            title="This can't be undone"
+            message="Here's what happens when you go."
+          />
+        )}
+        <DeletionConsequences preview={preview} />
+      </ScrollContent>
+      <Footer>
+        <Button
+          label="Delete my account"
+          variant="destructive"
+          isDisabled={preview.isLastStaff}
+          onPress={openConfirmation}
+        />
+      </Footer>
+      <MutationDialog
+        isVisible={isConfirming}
+        isDestructive
+        icon="trash"
+        title="Delete your account?"
+        message={describeDeletion(preview)}
+        confirmLabel="Delete for good"
+        cancelLabel="Keep my account"
+        successMessage="Your account has been deleted"
+        mutation={deleteAccount}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export default function DeleteAccountScreen() {
+  const query = useDeletionPreview();
+  return (
+    <Screen header={<PatternHeader title="Delete account" />}>
+      <QueryState query={query}>
+        {preview => (
+          <DeletionContent preview={preview} onRefresh={query.refetch} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
