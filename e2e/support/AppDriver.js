@@ -37,6 +37,7 @@ export class AppDriver {
   async signOut() {
     await this.openTab('Account');
     await this.pressButton('Sign out');
+    await this.pressButton('Yes, sign out');
     await this.getButton('Send me a code').waitFor();
   }
 
