@@ -13,18 +13,24 @@ export function useEventList(filters) {
   });
 }
 
+export function getEventQueryOptions(eventId) {
+  return {
+    queryKey: ['events', 'detail', eventId],
+    queryFn: () => fetchEvent(eventId),
+    meta: {isPersisted: true},
+  };
+}
+
 /** Starts from the row of a saved list, so a listed event opens at once and offline. */
 export function useEvent(eventId) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: ['events', 'detail', eventId],
-    queryFn: () => fetchEvent(eventId),
+    ...getEventQueryOptions(eventId),
     initialData: () =>
       findCachedListItem(
         queryClient,
         EVENT_LISTS_KEY,
         event => event.id === eventId,
       ),
-    meta: {isPersisted: true},
   });
 }

@@ -1,6 +1,6 @@
 import {httpClient} from './httpClient';
 
-/** @typedef {import('./apiTypes').components['schemas']['Event']} Event */
+/** @typedef {import('./apiTypes').components['schemas']['EventResponse']} Event */
 
 /**
  * @param {{city: ?string, ageGroup: ?string, type: ?string, cursor: ?string}} params

@@ -50,8 +50,11 @@ export function formatWeekdayTime(instant, timeZone) {
   return toZonedMoment(instant, timeZone).format('ddd h:mm a');
 }
 
+/** Names the end's date when the range lasts a day or more. */
 export function formatTimeRange(startsAt, endsAt, timeZone) {
-  return `${formatTime(startsAt, timeZone)} – ${formatTime(endsAt, timeZone)}`;
+  const isMultiDay = moment(endsAt).diff(startsAt, 'hours') >= 24;
+  const formatEnd = isMultiDay ? formatDateTime : formatTime;
+  return `${formatTime(startsAt, timeZone)} – ${formatEnd(endsAt, timeZone)}`;
 }
 
 /** Formats a zoneless 'HH:mm' value. */

@@ -41,3 +41,9 @@ export function formatAgeBand({ageMin, ageMax}) {
     ? `Ages ${ageMin}+`
     : `Ages ${ageMin}–${ageMax}`;
 }
+
+/** Appends the city unless the address already names it. */
+export function formatVenueAddress({venueAddress, city}) {
+  const hasCity = venueAddress.toLowerCase().includes(city.toLowerCase());
+  return hasCity ? venueAddress : `${venueAddress}, ${city}`;
+}

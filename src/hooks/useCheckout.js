@@ -1,0 +1,85 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useAdapters} from '../context/AdaptersContext';
+import {SECOND_MS} from '../utils/duration';
+import {useBooking, useReleaseSeatHold} from './useBookings';
+import {useHasPassed} from './useCountdown';
+
+const PAYMENT_POLL_INTERVAL_MS = 1.5 * SECOND_MS;
+const IDLE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+function hasAttemptFailed(booking) {
+  return ['declined', 'expired'].includes(booking?.paymentStatus);
+}
+
+/** A submitted payment can still issue the ticket after the hold has ended. */
+function getPollInterval(booking, sheetState) {
+  if (booking.status !== 'held') {
+    return sheetState === 'submitted' && IDLE_POLL_INTERVAL_MS;
+  }
+  return ['open', 'submitted'].includes(sheetState)
+    ? PAYMENT_POLL_INTERVAL_MS
+    : IDLE_POLL_INTERVAL_MS;
+}
+
+/**
+ * Runs the payment of a held booking. The sheet's result is never proof of payment, so the
+ * booking is polled until the server reports the outcome.
+ */
+export function useCheckout(bookingId) {
+  const {paymentProvider} = useAdapters();
+  // 'closed', 'open', or the result of paymentProvider.confirm().
+  const [sheetState, setSheetState] = useState('closed');
+  const bookingQuery = useBooking(bookingId, latestBooking =>
+    getPollInterval(latestBooking, sheetState),
+  );
+  const releaseMutation = useReleaseSeatHold(bookingId);
+  const booking = bookingQuery.data;
+  const hasHoldExpired = useHasPassed(booking?.holdExpiresAt);
+  const isHeld = booking?.status === 'held' && !hasHoldExpired;
+  const isAttemptLive = isHeld && !hasAttemptFailed(booking);
+
+  async function runPaymentAttempt() {
+    setSheetState('closed');
+    await paymentProvider.createIntent(bookingId);
+    if (hasAttemptFailed(booking)) {
+      // The previous attempt's status would close the new sheet at once.
+      await bookingQuery.refetch({throwOnError: true});
+    }
+    const confirmation = paymentProvider.confirm();
+    setSheetState('open');
+    const result = await confirmation;
+    setSheetState(result);
+    if (result === 'cancelled') {
+      await releaseMutation.mutateAsync();
+    }
+  }
+
+  const paymentMutation = useMutation({
+    mutationFn: runPaymentAttempt,
+    onSettled: () => {
+      bookingQuery.refetch();
+    },
+  });
+
+  useEffect(() => {
+    if (sheetState === 'open' && !isAttemptLive) {
+      paymentProvider.dismiss();
+    }
+  }, [isAttemptLive, paymentProvider, sheetState]);
+
+  useEffect(
+    () => () => {
+      paymentProvider.dismiss();
+    },
+    [paymentProvider],
+  );
+
+  return {
+    bookingQuery,
+    paymentMutation,
+    sheetState,
+    isHeld,
+    isConfirming: sheetState === 'submitted' && isAttemptLive,
+  };
+}

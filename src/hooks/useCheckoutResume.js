@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {useEffect} from 'react';
+import {openRoute} from '../navigation/navigationRef';
+import {fetchBooking} from '../services/bookingsApi';
+import {getServerTime} from '../services/serverClock';
+import {USER_KEY_PREFIX} from '../services/userStorage';
+import {getBookingRouteName, isUpcomingBooking} from '../utils/bookingState';
+
+const OPEN_CHECKOUT_KEY = `${USER_KEY_PREFIX}openCheckoutBookingId`;
+
+/** The stored id outlives Checkout only when the app is terminated while that screen is open. */
+export function useOpenCheckoutRecord(bookingId) {
+  useEffect(() => {
+    AsyncStorage.setItem(OPEN_CHECKOUT_KEY, bookingId);
+    return () => {
+      AsyncStorage.removeItem(OPEN_CHECKOUT_KEY);
+    };
+  }, [bookingId]);
+}
+
+async function resumeCheckout() {
+  const bookingId = await AsyncStorage.getItem(OPEN_CHECKOUT_KEY);
+  if (!bookingId) {
+    return;
+  }
+  await AsyncStorage.removeItem(OPEN_CHECKOUT_KEY);
+  // If this request fails, My tickets still lists the hold or the ticket.
+  const booking = await fetchBooking(bookingId).catch(() => null);
+  if (booking && isUpcomingBooking(booking, getServerTime())) {
+    openRoute({name: getBookingRouteName(booking), params: {bookingId}});
+  }
+}
+
+/** At launch, reopens an interrupted checkout, or its ticket if the payment has succeeded. */
+export function useCheckoutResume() {
+  useEffect(() => {
+    resumeCheckout();
+  }, []);
+}

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {Button, ConfirmDialog} from '../../components';
+import {useCancelBooking, useReleaseSeatHold} from '../../hooks/useBookings';
+import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
+
+const OFFER_TEXT = {
+  label: 'Turn down this seat',
+  message:
+    "It will pass to the next person in line, and you'll leave the waitlist.",
+  confirmLabel: 'Turn it down',
+};
+const HOLD_TEXT = {
+  label: 'Give up this seat',
+  message: 'Someone else will be able to book it straight away.',
+  confirmLabel: 'Give it up',
+};
+
+export default function ReleaseSeatButton({booking}) {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const cancelMutation = useCancelBooking(booking.id);
+  const releaseMutation = useReleaseSeatHold(booking.id);
+  const mutation = booking.isOffer ? cancelMutation : releaseMutation;
+  const errorMessage = useMutationErrorMessage(mutation.error);
+  const {label, message, confirmLabel} = booking.isOffer
+    ? OFFER_TEXT
+    : HOLD_TEXT;
+
+  return (
+    <>
+      <Button
+        variant="text"
+        size="small"
+        label={label}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        icon="hand-left-outline"
+        title={`${label}?`}
+        message={message}
+        confirmLabel={confirmLabel}
+        cancelLabel="Keep my seat"
+        isLoading={mutation.isPending}
+        error={errorMessage}
+        onConfirm={() => mutation.mutate()}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components';
+import {useHasPassed} from '../../hooks/useCountdown';
+import {spacing} from '../../theme';
+import CancelTicketButton from './CancelTicketButton';
+import {useArePicksOpen} from './useArePicksOpen';
+
+export default function TicketActions({booking}) {
+  const navigation = useNavigation();
+  const {status, event} = booking;
+  const hasEventEnded = useHasPassed(event.endsAt);
+  const arePicksOpen = useArePicksOpen(booking);
+  const isCheckedIn = status === 'checked_in';
+  const isUnused = status === 'paid' && !hasEventEnded;
+
+  function openEventScreen(routeName) {
+    navigation.navigate(routeName, {eventId: event.id}, {pop: true});
+  }
+
+  return (
+    <View style={styles.actions}>
+      {arePicksOpen && (
+        <Button
+          variant="match"
+          icon="heart"
+          label="Make your picks"
+          onPress={() => openEventScreen('Picks')}
+        />
+      )}
+      {isCheckedIn && (!hasEventEnded || arePicksOpen) && (
+        <Button
+          variant={hasEventEnded ? 'onNavy' : 'accent'}
+          icon="create-outline"
+          label={
+            event.pairingFormat ? 'Your dates and notes' : 'Your private notes'
+          }
+          onPress={() => openEventScreen('Schedule')}
+        />
+      )}
+      {isCheckedIn && hasEventEnded && (
+        <Button
+          variant="onNavy"
+          icon="star-outline"
+          label="Give feedback"
+          onPress={() => openEventScreen('Feedback')}
+        />
+      )}
+      <Button
+        variant="onNavy"
+        icon="information-circle-outline"
+        label="Event details"
+        onPress={() => openEventScreen('EventDetail')}
+      />
+      {isUnused && <CancelTicketButton booking={booking} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {gap: spacing.sm, marginTop: spacing.xs},
+});
