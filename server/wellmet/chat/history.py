@@ -1,9 +1,10 @@
 """Reading a chat: its pages and each user's read position."""
 
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +13,7 @@ from wellmet.chat.schemas import MessageListQuery, MessageResponse, SequenceNumb
 from wellmet.core.database import Database
 from wellmet.core.pagination import Page, decode_cursor, split_page
 from wellmet.matching.matches import validate_match_visible
+from wellmet.notifications.service import mark_chat_notification_read
 
 _CURSOR_KEY: TypeAdapter[int] = TypeAdapter(SequenceNumber)
 
@@ -55,7 +57,7 @@ async def fetch_message_page(
 
 
 async def advance_read_position(
-    session: AsyncSession, *, match_id: UUID, user_id: UUID, sequence: int
+    session: AsyncSession, *, match_id: UUID, user_id: UUID, sequence: int, now: datetime
 ) -> None:
     """Record that user_id has read up to sequence. The position never moves backwards."""
     await validate_match_visible(session, match_id=match_id, user_id=user_id)
@@ -69,3 +71,9 @@ async def advance_read_position(
             where=ReadPosition.last_read_sequence < read_sequence,
         )
     )
+
+    has_unread_message = exists().where(
+        Message.match_id == match_id, Message.sequence > read_sequence, Message.sender_id != user_id
+    )
+    if not await session.scalar(select(has_unread_message)):
+        await mark_chat_notification_read(session, user_id=user_id, match_id=match_id, now=now)

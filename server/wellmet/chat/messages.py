@@ -13,18 +13,22 @@ from wellmet.chat.models import Message, ReadPosition
 from wellmet.chat.schemas import MessageRequest, MessageResponse
 from wellmet.core.broadcast import publish_ids
 from wellmet.matching.errors import MatchNotFoundError
-from wellmet.matching.matches import get_match_state, has_member
+from wellmet.matching.matches import get_match_state, get_other_user_id, has_member
 from wellmet.matching.models import Match, MatchState
+from wellmet.notifications.payloads import NewMessagePayload
+from wellmet.notifications.service import record_notifications
 from wellmet.rate_limits.service import RateLimit, enforce_rate_limit
+from wellmet.users.models import User
 
 # Carries "<channel_id>/<message_id>".
 MESSAGE_STORED_TOPIC = "message_stored"
 MESSAGE_RATE_LIMIT = RateLimit(name="chat_messages", max_count=60, period=timedelta(minutes=1))
 
 _LOCK_MATCH = (
-    select(Match)
-    .where(Match.id == bindparam("match_id"), has_member(bindparam("user_id")))
-    .with_for_update(key_share=True)
+    select(Match, User.first_name)
+    .join_from(Match, User, has_member(User.id))
+    .where(Match.id == bindparam("match_id"), User.id == bindparam("sender_id"))
+    .with_for_update(of=Match, key_share=True)
 )
 _INSERT_MESSAGE = (
     insert(Message)
@@ -48,9 +52,11 @@ async def store_message(
 
     The lock on the match makes sequences gapless and orders each message against a block.
     """
-    match = await session.scalar(_LOCK_MATCH, {"match_id": request.match_id, "user_id": sender_id})
-    if match is None:
+    parameters = {"match_id": request.match_id, "sender_id": sender_id}
+    match_row = (await session.execute(_LOCK_MATCH, parameters)).first()
+    if match_row is None:
         raise MatchNotFoundError(request.match_id)
+    match, sender_first_name = match_row
     validate_not_blocked(match)
 
     connection = await session.connection()
@@ -66,6 +72,13 @@ async def store_message(
         raise ChatClosedError(f"now={now} is not before chat_expires_at={match.chat_expires_at}")
     await enforce_rate_limit(session, limit=MESSAGE_RATE_LIMIT, subject=str(sender_id), now=now)
 
+    payload = NewMessagePayload(
+        match_id=match.id,
+        sender_id=sender_id,
+        sender_first_name=sender_first_name,
+        chat_expires_at=match.chat_expires_at,
+    )
+    await record_notifications(session, [(get_other_user_id(match, sender_id), payload)], now=now)
     await publish_ids(session, topic=MESSAGE_STORED_TOPIC, ids=[f"{match.channel_id}/{new_row.id}"])
     return MessageResponse.model_validate(new_row._asdict())
 

@@ -31,5 +31,9 @@ async def update_read_position(
     """Mark the chat as opened, and as read up to sequence. The other user is not told."""
     async with context.database.begin_transaction() as session:
         await advance_read_position(
-            session, match_id=match_id, user_id=current_user.id, sequence=body.sequence
+            session,
+            match_id=match_id,
+            user_id=current_user.id,
+            sequence=body.sequence,
+            now=context.clock.get_time(),
         )

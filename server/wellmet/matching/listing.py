@@ -1,6 +1,8 @@
 """A user's matches, each with the other user's profile and the state of its chat."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Uuid, and_, bindparam, case, func, or_, select, true, tuple_
@@ -8,7 +10,6 @@ from sqlalchemy.orm import aliased
 
 from wellmet.chat.models import Message, ReadPosition
 from wellmet.core.context import AppContext
-from wellmet.core.database import AnyRow
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from wellmet.core.settings import Settings
 from wellmet.events.models import Event
@@ -57,7 +58,7 @@ _SELECT_MATCHES = (
     .outerjoin(_LAST_MESSAGE, true())
     .order_by(Match.created_at.desc(), Match.id.desc())
 )
-_COUNT_UNREAD_MATCHES = _FROM_VISIBLE_MATCHES.add_columns(func.count()).where(
+_COUNT_UNREAD_MATCHES = _FROM_VISIBLE_MATCHES.add_columns(func.count().label("match_count")).where(
     Match.chat_expires_at > bindparam("now"), or_(_IS_NEW, _UNREAD_COUNT > 0)
 )
 
@@ -90,13 +91,15 @@ async def fetch_match(context: AppContext, *, match_id: UUID, viewer_id: UUID) -
 
 
 async def count_unread_matches(context: AppContext, *, viewer_id: UUID) -> int:
-    [(count,)] = await context.database.fetch_rows(
+    [row] = await context.database.fetch_rows(
         _COUNT_UNREAD_MATCHES, {"viewer_id": viewer_id, "now": context.clock.get_time()}
     )
-    return int(count)
+    return int(row.match_count)
 
 
-def _build_match_response(settings: Settings, row: AnyRow, *, now: datetime) -> MatchResponse:
+def _build_match_response(
+    settings: Settings, row: Sequence[Any], *, now: datetime
+) -> MatchResponse:
     match, event, other_user, last_message, is_new, unread_count = row
     return MatchResponse(
         id=match.id,

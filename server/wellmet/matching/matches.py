@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wellmet.core.broadcast import publish_ids
 from wellmet.matching.errors import MatchNotFoundError
 from wellmet.matching.models import Match, MatchState
+from wellmet.notifications.service import delete_chat_notifications
 
 # Each topic carries the channel_id of a match that has entered the state.
 TOPICS_BY_STATE = {MatchState.EXPIRED: "match_expired", MatchState.BLOCKED: "match_blocked"}
@@ -46,11 +47,16 @@ async def validate_match_visible(session: AsyncSession, *, match_id: UUID, user_
 
 
 async def block_pair_matches(session: AsyncSession, *, user_id: UUID, other_user_id: UUID) -> None:
-    await _set_state(session, MatchState.BLOCKED, has_member(user_id), has_member(other_user_id))
+    await _block_matches(session, has_member(user_id), has_member(other_user_id))
 
 
 async def block_user_matches(session: AsyncSession, *, user_id: UUID) -> None:
-    await _set_state(session, MatchState.BLOCKED, has_member(user_id))
+    await _block_matches(session, has_member(user_id))
+
+
+async def _block_matches(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    match_ids = await _set_state(session, MatchState.BLOCKED, *conditions)
+    await delete_chat_notifications(session, match_ids=match_ids)
 
 
 async def expire_due_matches(session: AsyncSession, *, now: datetime) -> None:
@@ -61,8 +67,8 @@ async def expire_due_matches(session: AsyncSession, *, now: datetime) -> None:
 
 async def _set_state(
     session: AsyncSession, state: MatchState, *conditions: ColumnElement[bool]
-) -> None:
-    """Set state on the matches that meet conditions, and tell both users' sockets on commit."""
+) -> list[UUID]:
+    """Set and publish state on the matches that meet conditions, and return their ids."""
     # Locked in id order, so that two overlapping updates cannot deadlock.
     locked_ids = (
         select(Match.id)
@@ -70,10 +76,13 @@ async def _set_state(
         .order_by(Match.id)
         .with_for_update(key_share=True)
     )
-    channel_ids = await session.scalars(
+    result = await session.execute(
         update(Match)
         .where(Match.id.in_(locked_ids))
         .values(state=state)
-        .returning(Match.channel_id)
+        .returning(Match.id, Match.channel_id)
     )
+    matches = result.all()
+    channel_ids = [match.channel_id for match in matches]
     await publish_ids(session, topic=TOPICS_BY_STATE[state], ids=channel_ids)
+    return [match.id for match in matches]

@@ -1,5 +1,6 @@
 """Closing a matching round, which turns mutual picks into matches."""
 
+from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
@@ -13,6 +14,8 @@ from wellmet.matching.candidates import list_participant_ids
 from wellmet.matching.errors import PicksNotOpenError
 from wellmet.matching.models import CHAT_LIFETIME, Match, Pick
 from wellmet.moderation.models import is_pair_blocked
+from wellmet.notifications.payloads import RoundResultPayload
+from wellmet.notifications.service import record_notifications
 
 
 async def close_matching_round(session: AsyncSession, *, event_id: UUID, now: datetime) -> Event:
@@ -26,12 +29,16 @@ async def close_matching_round(session: AsyncSession, *, event_id: UUID, now: da
             "and have ended"
         )
 
-    await _create_mutual_matches(session, event_id=event_id, now=now)
+    match_counts = await _create_mutual_matches(session, event_id=event_id, now=now)
     mark_event_completed(event, now=now)
+    await _record_round_results(session, event=event, match_counts=match_counts, now=now)
     return event
 
 
-async def _create_mutual_matches(session: AsyncSession, *, event_id: UUID, now: datetime) -> None:
+async def _create_mutual_matches(
+    session: AsyncSession, *, event_id: UUID, now: datetime
+) -> Counter[UUID]:
+    """Create a match for each unblocked mutual pair, and return each user's number of matches."""
     participant_ids = await list_participant_ids(session, event_id=event_id)
     user_a_id = func.least(Pick.from_user_id, Pick.to_user_id).label("user_a_id")
     user_b_id = func.greatest(Pick.from_user_id, Pick.to_user_id).label("user_b_id")
@@ -55,13 +62,31 @@ async def _create_mutual_matches(session: AsyncSession, *, event_id: UUID, now: 
         literal(now),
         literal(now + CHAT_LIFETIME),
     ).where(~is_pair_blocked(pairs.c.user_a_id, pairs.c.user_b_id))
-    await session.execute(
-        insert(Match).from_select(
+    matched_pairs = await session.execute(
+        insert(Match)
+        .from_select(
             ["user_a_id", "user_b_id", "event_id", "created_at", "chat_expires_at"],
             new_matches,
             include_defaults=False,
         )
+        .returning(Match.user_a_id, Match.user_b_id)
     )
+    return Counter(user_id for pair in matched_pairs for user_id in pair)
+
+
+async def _record_round_results(
+    session: AsyncSession, *, event: Event, match_counts: Counter[UUID], now: datetime
+) -> None:
+    attendee_ids = await session.scalars(
+        select(Booking.user_id).where(
+            Booking.event_id == event.id, Booking.status == BookingStatus.CHECKED_IN
+        )
+    )
+    results = [
+        (user_id, RoundResultPayload.from_event(event, match_count=match_counts[user_id]))
+        for user_id in attendee_ids
+    ]
+    await record_notifications(session, results, now=now)
 
 
 async def list_open_round_event_ids(session: AsyncSession, *, user_id: UUID) -> list[UUID]:
