@@ -1,3 +1,60 @@
-from wellmet.core.jobs import Job
+from sqlalchemy import bindparam, select
 
-JOBS: list[Job] = []
+from wellmet.bookings.cancellation import end_expired_holds
+from wellmet.bookings.eligibility import is_eligible
+from wellmet.bookings.models import Booking, BookingStatus, WaitlistEntry
+from wellmet.bookings.seats import offer_free_seats
+from wellmet.core.context import AppContext
+from wellmet.core.jobs import Job
+from wellmet.events.models import Event, EventStatus
+from wellmet.events.sale_rules import count_seats_left
+from wellmet.events.service import lock_event
+from wellmet.users.models import User
+
+_SELECT_EVENTS_WITH_EXPIRED_HOLDS = (
+    select(Booking.event_id)
+    .where(Booking.status == BookingStatus.HELD, Booking.hold_expires_at <= bindparam("now"))
+    .distinct()
+)
+_SELECT_USERS_WAITING_AT_UNFILLED_EVENTS = (
+    select(Event, User)
+    .join_from(Event, WaitlistEntry)
+    .join(User, User.id == WaitlistEntry.user_id)
+    .where(
+        Event.status == EventStatus.PUBLISHED,
+        Event.starts_at > bindparam("now"),
+        Event.active_booking_count < Event.capacity,
+    )
+)
+
+
+async def release_expired_holds(context: AppContext) -> None:
+    now = context.clock.get_time()
+    rows = await context.database.fetch_rows(_SELECT_EVENTS_WITH_EXPIRED_HOLDS, {"now": now})
+    for (event_id,) in rows:
+        async with context.database.begin_transaction() as session:
+            await end_expired_holds(session, await lock_event(session, event_id), now=now)
+
+
+async def offer_seats_to_newly_eligible_users(context: AppContext) -> None:
+    """Offer free seats that a waiting user could not take when they were freed.
+
+    A profile edit, a grant of early access or the start of the public sale can change that.
+    """
+    now = context.clock.get_time()
+    async with context.database.open_read_session() as session:
+        rows = await session.execute(_SELECT_USERS_WAITING_AT_UNFILLED_EVENTS, {"now": now})
+        event_ids = {
+            event.id
+            for event, user in rows
+            if count_seats_left(event, user.gender) > 0 and is_eligible(event, user, now=now)
+        }
+    for event_id in event_ids:
+        async with context.database.begin_transaction() as session:
+            await offer_free_seats(session, await lock_event(session, event_id), now=now)
+
+
+JOBS = [
+    Job(release_expired_holds, interval_seconds=5),
+    Job(offer_seats_to_newly_eligible_users, interval_seconds=30),
+]

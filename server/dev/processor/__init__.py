@@ -1,0 +1,1 @@
+"""A stand-in for Stripe, shared by development, the tests and the benchmarks."""

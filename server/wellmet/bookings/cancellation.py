@@ -1,0 +1,129 @@
+"""Ending holds, offers and tickets. Every seat that is freed is freed by end_bookings."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wellmet.bookings.errors import CancellationClosedError, NotRefundableError
+from wellmet.bookings.models import (
+    CANCELLATION_CUTOFF,
+    TICKET_STATUSES,
+    Booking,
+    BookingStatus,
+    CancellationReason,
+    WaitlistEntry,
+)
+from wellmet.bookings.seats import offer_free_seats
+from wellmet.bookings.service import lock_booking
+from wellmet.events.models import Event
+from wellmet.notifications.payloads import TicketRefundedPayload
+from wellmet.notifications.service import record_notifications
+from wellmet.payments.attempts import end_payment_attempts
+from wellmet.payments.refunds import refund_ticket_charges
+
+
+def is_cancellation_open(event: Event, *, now: datetime) -> bool:
+    return now <= event.starts_at - CANCELLATION_CUTOFF
+
+
+async def end_bookings(
+    session: AsyncSession,
+    event: Event,
+    *conditions: ColumnElement[bool],
+    reason: CancellationReason,
+    now: datetime,
+) -> Sequence[Booking]:
+    """Cancel the locked event's active bookings that match conditions.
+
+    This queues their refunds and checkout expiries and offers their seats to the waitlist, with the
+    same number of statements for any number of bookings.
+    """
+    result = await session.scalars(
+        update(Booking)
+        .where(Booking.event_id == event.id, Booking.is_active, *conditions)
+        .values(status=BookingStatus.CANCELLED, cancelled_at=now, cancellation_reason=reason)
+        .returning(Booking),
+        execution_options={"synchronize_session": False, "populate_existing": True},
+    )
+    bookings = result.all()
+    if bookings:
+        booking_ids = [booking.id for booking in bookings]
+        await end_payment_attempts(session, booking_ids=booking_ids, now=now)
+        await refund_ticket_charges(session, booking_ids=booking_ids, now=now)
+        await offer_free_seats(session, event, now=now)
+    return bookings
+
+
+async def end_expired_holds(session: AsyncSession, event: Event, *, now: datetime) -> None:
+    await end_bookings(
+        session,
+        event,
+        Booking.status == BookingStatus.HELD,
+        Booking.hold_expires_at <= now,
+        reason=CancellationReason.HOLD_EXPIRED,
+        now=now,
+    )
+
+
+async def end_ticket(
+    session: AsyncSession,
+    event: Event,
+    booking: Booking,
+    *,
+    reason: CancellationReason,
+    now: datetime,
+) -> None:
+    """Cancel a ticket with a full refund, and tell its holder."""
+    await end_bookings(session, event, Booking.id == booking.id, reason=reason, now=now)
+    payload = TicketRefundedPayload.from_event(
+        event, booking_id=booking.id, amount_pence=booking.amount_pence, currency=event.currency
+    )
+    await record_notifications(session, [(booking.user_id, payload)], now=now)
+
+
+async def cancel_own_booking(
+    session: AsyncSession, *, booking_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    """Cancel a ticket, turn down an offer or give up a hold. An ended booking is left as it is."""
+    event, booking = await lock_booking(session, booking_id, Booking.user_id == user_id)
+    if booking.status in TICKET_STATUSES:
+        if not is_cancellation_open(event, now=now):
+            raise CancellationClosedError(
+                f"now={now} is less than 48 hours before starts_at={event.starts_at}"
+            )
+        await end_ticket(session, event, booking, reason=CancellationReason.ATTENDEE, now=now)
+    elif booking.status is BookingStatus.HELD:
+        reason = (
+            CancellationReason.OFFER_DECLINED
+            if booking.is_offer
+            else CancellationReason.HOLD_RELEASED
+        )
+        await end_bookings(session, event, Booking.id == booking.id, reason=reason, now=now)
+
+
+async def refund_booking(session: AsyncSession, *, booking_id: UUID, now: datetime) -> Booking:
+    """Refund one ticket on behalf of staff, to whom CANCELLATION_CUTOFF does not apply."""
+    event, booking = await lock_booking(session, booking_id)
+    if booking.status not in TICKET_STATUSES:
+        raise NotRefundableError(f"booking_id={booking_id} has status={booking.status}")
+    await end_ticket(session, event, booking, reason=CancellationReason.STAFF, now=now)
+    return booking
+
+
+async def cancel_event_bookings(
+    session: AsyncSession, event: Event, *, now: datetime
+) -> list[UUID]:
+    """End the locked event's waitlist and bookings, and return the ids of their users."""
+    # The waitlist goes first, so that the freed seats are offered to nobody.
+    waiting_user_ids = await session.scalars(
+        delete(WaitlistEntry)
+        .where(WaitlistEntry.event_id == event.id)
+        .returning(WaitlistEntry.user_id)
+    )
+    bookings = await end_bookings(
+        session, event, reason=CancellationReason.EVENT_CANCELLED, now=now
+    )
+    return [*(booking.user_id for booking in bookings), *waiting_user_ids]

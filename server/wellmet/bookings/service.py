@@ -1,0 +1,92 @@
+"""Locking a booking, and the changes of status that free no seat."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wellmet.bookings.models import Booking, BookingStatus
+from wellmet.core.errors import NotFoundError
+from wellmet.events.models import Event
+from wellmet.events.service import lock_event
+from wellmet.notifications.payloads import TicketConfirmedPayload
+from wellmet.notifications.service import record_notifications
+from wellmet.payments.models import Payment, Refund, RefundStatus
+
+
+class LockedPayment(NamedTuple):
+    """A payment and its booking, read under the lock on their event."""
+
+    event: Event
+    booking: Booking
+    payment: Payment
+
+
+# The booking is locked too, because starting a checkout changes it without the event's lock.
+_SELECT_BOOKING_AND_PAYMENT = (
+    select(Booking, Payment)
+    .join(Payment)
+    .where(Payment.id == bindparam("payment_id"))
+    .with_for_update(key_share=True, of=Booking)
+)
+
+
+async def lock_booking(
+    session: AsyncSession, booking_id: UUID, *conditions: ColumnElement[bool]
+) -> tuple[Event, Booking]:
+    """Lock the booking's event, and return both as they are under that lock."""
+    event_id = await session.scalar(
+        select(Booking.event_id).where(Booking.id == booking_id, *conditions)
+    )
+    if event_id is None:
+        raise NotFoundError(f"no booking has booking_id={booking_id}")
+    event = await lock_event(session, event_id)
+    return event, await session.get_one(Booking, booking_id, populate_existing=True)
+
+
+async def lock_payment(session: AsyncSession, unlocked_payment: Payment) -> LockedPayment:
+    event = await lock_event(session, unlocked_payment.event_id)
+    rows = await session.execute(_SELECT_BOOKING_AND_PAYMENT, {"payment_id": unlocked_payment.id})
+    return LockedPayment(event, *rows.one())
+
+
+async def find_active_booking(
+    session: AsyncSession, *, event_id: UUID, user_id: UUID
+) -> Booking | None:
+    bookings = await session.scalars(
+        select(Booking).where(
+            Booking.event_id == event_id, Booking.user_id == user_id, Booking.is_active
+        )
+    )
+    return bookings.one_or_none()
+
+
+def is_expired_hold(booking: Booking, *, now: datetime) -> bool:
+    """Return whether booking is a hold or offer that has run out, and that no job has ended yet."""
+    return booking.status is BookingStatus.HELD and now >= booking.hold_expires_at
+
+
+async def issue_ticket(
+    session: AsyncSession, event: Event, booking: Booking, *, now: datetime
+) -> None:
+    booking.status = BookingStatus.PAID
+    booking.paid_at = now
+    booking.cancelled_at = None
+    booking.cancellation_reason = None
+    payload = TicketConfirmedPayload.from_event(event, booking_id=booking.id)
+    await record_notifications(session, [(booking.user_id, payload)], now=now)
+
+
+async def update_refunded_status(session: AsyncSession, booking: Booking) -> None:
+    """Make an ended booking refunded if all of its charges are, and cancelled otherwise."""
+    if booking.is_active:
+        return
+    refund_statuses = await session.scalars(
+        select(Refund.status)
+        .outerjoin_from(Payment, Refund)
+        .where(Payment.booking_id == booking.id, Payment.outcome.is_not(None))
+    )
+    is_refunded = set(refund_statuses) == {RefundStatus.SUCCEEDED}
+    booking.status = BookingStatus.REFUNDED if is_refunded else BookingStatus.CANCELLED

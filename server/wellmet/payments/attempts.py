@@ -1,0 +1,99 @@
+"""Payment attempts, from an open checkout to its charge."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import case, insert, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wellmet.adapters.payment_gateway import CheckoutRequest, OpenCheckout, PaidCheckout
+from wellmet.payments.models import ChargeOutcome, Payment, PaymentStatus
+
+RECONCILIATION_INTERVAL = timedelta(seconds=30)
+
+_INSERT_PAYMENT = insert(Payment)
+
+
+async def record_payment_attempt(
+    session: AsyncSession,
+    request: CheckoutRequest,
+    checkout: OpenCheckout,
+    *,
+    event_id: UUID,
+    now: datetime,
+) -> None:
+    connection = await session.connection()
+    await connection.execute(
+        _INSERT_PAYMENT,
+        {
+            "id": request.payment_id,
+            "booking_id": request.booking_id,
+            "event_id": event_id,
+            "payment_ref": checkout.payment_ref,
+            "checkout_url": checkout.checkout_url,
+            "amount_pence": request.amount_pence,
+            "currency": request.currency,
+            "status": PaymentStatus.PENDING,
+            "created_at": now,
+            "due_at": now + RECONCILIATION_INTERVAL,
+        },
+    )
+
+
+async def end_payment_attempts(
+    session: AsyncSession,
+    *,
+    booking_ids: Collection[UUID],
+    status: PaymentStatus = PaymentStatus.EXPIRED,
+    now: datetime,
+) -> None:
+    """Give the bookings' pending attempts this status, and queue the expiry of their checkouts."""
+    await session.execute(
+        update(Payment)
+        .where(Payment.booking_id.in_(booking_ids), Payment.status == PaymentStatus.PENDING)
+        .values(status=status, due_at=now, attempt_count=0)
+    )
+
+
+async def record_checkout_expiry(session: AsyncSession, *, payment_ref: str) -> None:
+    """Record the processor's word that the checkout can no longer be paid."""
+    is_pending = Payment.status == PaymentStatus.PENDING
+    await session.execute(
+        update(Payment)
+        .where(Payment.payment_ref == payment_ref)
+        .values(status=case((is_pending, PaymentStatus.EXPIRED), else_=Payment.status), due_at=None)
+    )
+
+
+async def reschedule_payment(session: AsyncSession, claimed: Payment, *, due_at: datetime) -> None:
+    """End the lease on claimed. A due_at that was changed during the lease takes precedence."""
+    await session.execute(
+        update(Payment)
+        .where(Payment.id == claimed.id)
+        .values(
+            due_at=case((Payment.due_at == claimed.due_at, due_at), else_=Payment.due_at),
+            locked_until=None,
+        )
+    )
+
+
+def has_expected_amount(payment: Payment, checkout: PaidCheckout) -> bool:
+    return (checkout.amount_pence, checkout.currency) == (payment.amount_pence, payment.currency)
+
+
+def record_charge(payment: Payment, checkout: PaidCheckout, *, outcome: ChargeOutcome) -> None:
+    payment.status = PaymentStatus.SUCCEEDED
+    payment.outcome = outcome
+    payment.charge_ref = checkout.charge_ref
+    payment.amount_pence = checkout.amount_pence
+    payment.currency = checkout.currency
+    payment.due_at = None
+
+
+async def forfeit_ticket_charge(session: AsyncSession, *, booking_id: UUID) -> None:
+    await session.execute(
+        update(Payment)
+        .where(Payment.booking_id == booking_id, Payment.outcome == ChargeOutcome.TICKET)
+        .values(outcome=ChargeOutcome.FORFEITED)
+    )

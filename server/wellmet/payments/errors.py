@@ -1,0 +1,5 @@
+from wellmet.core.errors import DomainError
+
+
+class RefundNotFailedError(DomainError):
+    code = "refund_not_failed"
