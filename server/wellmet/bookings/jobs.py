@@ -30,8 +30,9 @@ _SELECT_USERS_WAITING_AT_UNFILLED_EVENTS = (
 
 async def release_expired_holds(context: AppContext) -> None:
     now = context.clock.get_time()
-    rows = await context.database.fetch_rows(_SELECT_EVENTS_WITH_EXPIRED_HOLDS, {"now": now})
-    for (event_id,) in rows:
+    async with context.database.open_read_session() as session:
+        event_ids = list(await session.scalars(_SELECT_EVENTS_WITH_EXPIRED_HOLDS, {"now": now}))
+    for event_id in event_ids:
         async with context.database.begin_transaction() as session:
             await end_expired_holds(session, await lock_event(session, event_id), now=now)
 

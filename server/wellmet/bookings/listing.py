@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select, tuple_
+from sqlalchemy import Row, bindparam, or_, select, tuple_
 
 from wellmet.bookings.models import Booking
 from wellmet.bookings.responses import build_booking_response
@@ -10,8 +10,9 @@ from wellmet.bookings.schemas import BookingResponse
 from wellmet.core.context import AppContext
 from wellmet.core.errors import NotFoundError
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
+from wellmet.core.settings import Settings
 from wellmet.events.models import Event
-from wellmet.payments.models import Payment, Refund, RefundStatus
+from wellmet.payments.models import Payment, PaymentStatus, Refund, RefundStatus
 
 _PAYMENT_STATUS = (
     select(Payment.status).where(Payment.payment_ref == Booking.payment_ref).scalar_subquery()
@@ -40,6 +41,13 @@ _SELECT_LISTED_BOOKINGS = _SELECT_USER_BOOKINGS.where(
 ).order_by(Booking.created_at.desc(), Booking.id.desc())
 
 
+def _convert_row(
+    settings: Settings, row: Row[Booking, Event, PaymentStatus, RefundStatus]
+) -> BookingResponse:
+    booking, event, payment_status, refund_status = row
+    return build_booking_response(settings, booking, event, payment_status, refund_status)
+
+
 async def fetch_booking(context: AppContext, *, booking_id: UUID, user_id: UUID) -> BookingResponse:
     async with context.database.open_read_session() as session:
         rows = await session.execute(
@@ -48,7 +56,7 @@ async def fetch_booking(context: AppContext, *, booking_id: UUID, user_id: UUID)
         row = rows.one_or_none()
     if row is None:
         raise NotFoundError(f"this user has no booking with booking_id={booking_id}")
-    return build_booking_response(context.settings, *row)
+    return _convert_row(context.settings, row)
 
 
 async def list_user_bookings(
@@ -63,5 +71,5 @@ async def list_user_bookings(
     page_rows, next_cursor = split_page(
         rows, limit=limit, get_key=lambda row: (row.Booking.created_at, row.Booking.id)
     )
-    items = [build_booking_response(context.settings, *row) for row in page_rows]
+    items = [_convert_row(context.settings, row) for row in page_rows]
     return Page[BookingResponse](items=items, next_cursor=next_cursor)

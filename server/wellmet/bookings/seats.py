@@ -87,7 +87,7 @@ async def _select_offer_recipients(
     for user, chosen_side in await session.execute(_SELECT_WAITLIST, {"event_id": event.id}):
         if len(recipients) == free_seat_count:
             break
-        if is_eligible(event, user, now=now) and seats_left_by_gender[user.gender] > 0:
+        if user.gender and seats_left_by_gender[user.gender] and is_eligible(event, user, now=now):
             seats_left_by_gender[user.gender] -= 1
             recipients.append(SeatApplicant(user.id, user.gender, chosen_side))
     return recipients

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, tuple_
+from sqlalchemy import Row, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -48,8 +48,9 @@ _SELECT_ENTRY = _SELECT_USER_ENTRIES.where(Event.id == bindparam("event_id"))
 
 
 def _build_entry_response(
-    settings: Settings, entry: WaitlistEntry, event: Event, position: int
+    settings: Settings, row: Row[WaitlistEntry, Event, int]
 ) -> WaitlistEntryResponse:
+    entry, event, position = row
     return WaitlistEntryResponse(
         id=entry.id,
         position=position,
@@ -98,7 +99,7 @@ async def add_waitlist_entry(
             .on_conflict_do_update(index_elements=list(key), set_={"rotation_side": chosen_side})
         )
         row = (await session.execute(_SELECT_ENTRY, key)).one()
-    return _build_entry_response(context.settings, *row)
+    return _build_entry_response(context.settings, row)
 
 
 async def remove_waitlist_entry(session: AsyncSession, *, event_id: UUID, user_id: UUID) -> None:
@@ -118,5 +119,5 @@ async def list_user_waitlist_entries(
     page_rows, next_cursor = split_page(
         rows, limit=limit, get_key=lambda row: (row.Event.starts_at, row.Event.id)
     )
-    items = [_build_entry_response(context.settings, *row) for row in page_rows]
+    items = [_build_entry_response(context.settings, row) for row in page_rows]
     return Page[WaitlistEntryResponse](items=items, next_cursor=next_cursor)

@@ -30,7 +30,7 @@ _SELECT_BY_CHARGE_REF = select(Payment).where(Payment.charge_ref == bindparam("k
 
 
 async def _find_payment(
-    context: AppContext, statement: Select[tuple[Payment]], key: object
+    context: AppContext, statement: Select[Payment], key: object
 ) -> Payment | None:
     """Return None for an object that another system on the processor account created."""
     async with context.database.open_read_session() as session:
