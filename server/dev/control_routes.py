@@ -9,6 +9,7 @@ from dev.databases import delete_all_rows
 from dev.factory import Factory
 from dev.factory.remote import call_factory_method
 from dev.jobs import run_all_jobs
+from dev.processor.api import Faults
 from dev.seed import seed_database
 from wellmet.core.context import AppContext
 from wellmet.users.service import get_or_create_user
@@ -35,6 +36,7 @@ def create_control_router(context: AppContext) -> APIRouter:
         await delete_all_rows(context.database)
         context.clock.offset = timedelta()
         context.mailer.emails.clear()
+        context.payment_gateway.processor.faults = Faults()
         if is_seeded:
             await seed_database(context)
 

@@ -5,14 +5,12 @@ from wellmet.bookings import jobs as booking_jobs
 from wellmet.matching import jobs as matching_jobs
 from wellmet.moderation import jobs as moderation_jobs
 from wellmet.notifications import jobs as notification_jobs
-from wellmet.payments import jobs as payment_jobs
 from wellmet.photos import jobs as photo_jobs
 from wellmet.workflows import jobs as workflow_jobs
 
 JOBS = [
     *booking_jobs.JOBS,
     *workflow_jobs.JOBS,
-    *payment_jobs.JOBS,
     *matching_jobs.JOBS,
     *notification_jobs.JOBS,
     *moderation_jobs.JOBS,

@@ -3,6 +3,8 @@
 from dev.factory import Factory
 from dev.seed.bookings import create_bookings
 from dev.seed.events import create_events
+from dev.seed.feedback import create_feedback
+from dev.seed.matching import create_picks_and_matches
 from dev.seed.people import create_people
 from wellmet.core.context import AppContext
 
@@ -12,3 +14,5 @@ async def seed_database(context: AppContext) -> None:
     people = await create_people(factory)
     events = await create_events(factory)
     await create_bookings(factory, events=events, people=people)
+    await create_picks_and_matches(factory, events=events, people=people)
+    await create_feedback(factory, events=events, people=people)

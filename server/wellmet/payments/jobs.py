@@ -1,3 +1,0 @@
-from wellmet.core.jobs import Job
-
-JOBS: list[Job] = []
