@@ -33,6 +33,10 @@ textarea {
   outline: none;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so override the padding that reads it. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--inset-top) !important;

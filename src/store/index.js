@@ -7,6 +7,7 @@ import pickDrafts from './pickDraftsSlice';
 import privateNotes from './privateNotesSlice';
 import scanQueue from './scanQueueSlice';
 import session, {sessionEnded, sessionStarted} from './sessionSlice';
+import unsentMessages from './unsentMessagesSlice';
 
 const PERSIST_CONFIG = {
   key: 'store',
@@ -14,7 +15,7 @@ const PERSIST_CONFIG = {
   storage: AsyncStorage,
   // After its default timeout, redux-persist would overwrite storage that is slow to read.
   timeout: 0,
-  whitelist: ['pickDrafts', 'privateNotes', 'scanQueue'],
+  whitelist: ['pickDrafts', 'privateNotes', 'scanQueue', 'unsentMessages'],
 };
 
 const combinedReducer = combineReducers({
@@ -23,6 +24,7 @@ const combinedReducer = combineReducers({
   privateNotes,
   scanQueue,
   session,
+  unsentMessages,
 });
 const isUserChange = isAnyOf(sessionStarted, sessionEnded);
 
