@@ -3,12 +3,23 @@ import {colors, radii, spacing, tones} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export default function Chip({label, icon, tone = 'neutral', style, children}) {
+export default function Chip({
+  label,
+  icon,
+  tone = 'neutral',
+  numberOfLines,
+  style,
+  children,
+}) {
   const {container, content} = tones[tone];
   return (
     <View style={[styles.chip, {backgroundColor: colors[container]}, style]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <AppText variant="chip" color={content} style={styles.label}>
+      <AppText
+        variant="chip"
+        color={content}
+        numberOfLines={numberOfLines}
+        style={styles.label}>
         {label ?? children}
       </AppText>
     </View>

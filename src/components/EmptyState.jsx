@@ -1,9 +1,37 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsCompactScreen} from '../hooks/useIsCompactScreen';
 import {colors, radii, shadows, spacing} from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
+
+function Illustration({icon, badgeIcon, badgeTone}) {
+  const size = useIsCompactScreen() ? 96 : 148;
+  const tileSize = size * 0.58;
+  return (
+    <View
+      style={[
+        styles.illustration,
+        {width: size, height: size, marginBottom: size * 0.1},
+      ]}>
+      <View
+        style={[
+          styles.tile,
+          {width: tileSize, height: tileSize, borderRadius: tileSize / 4},
+        ]}>
+        <Icon name={icon} size={size * 0.3} color="text" />
+      </View>
+      <IconDisc
+        icon={badgeIcon}
+        tone={badgeTone}
+        isSolid
+        size={size * 0.3}
+        style={styles.badge}
+      />
+    </View>
+  );
+}
 
 export default function EmptyState({
   icon,
@@ -18,17 +46,7 @@ export default function EmptyState({
 }) {
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.illustration}>
-        <View style={styles.tile}>
-          <Icon name={icon} size={44} color="text" />
-        </View>
-        <IconDisc
-          icon={badgeIcon}
-          tone={badgeTone}
-          isSolid
-          style={styles.badge}
-        />
-      </View>
+      <Illustration icon={icon} badgeIcon={badgeIcon} badgeTone={badgeTone} />
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -51,27 +69,22 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   illustration: {
-    width: 148,
-    height: 148,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.lg,
     borderRadius: radii.round,
     backgroundColor: colors.divider,
   },
   tile: {
-    width: 86,
-    height: 86,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.card,
     backgroundColor: colors.surface,
     transform: [{rotate: '-8deg'}],
     ...shadows.card,
   },
-  badge: {position: 'absolute', right: spacing.xs, bottom: spacing.md},
+  badge: {position: 'absolute', right: '3%', bottom: '8%'},
   action: {minWidth: 150, marginTop: spacing.md, paddingHorizontal: spacing.xl},
 });

@@ -1,9 +1,13 @@
 import {useCheckInSync} from '../hooks/useCheckInSync';
+import {useCheckoutResume} from '../hooks/useCheckoutResume';
+import {useOfflineTickets} from '../hooks/useOfflineTickets';
 import {useRealtimeConnection} from '../hooks/useRealtime';
 
 /** Runs the effects that last as long as the signed-in screens do. */
 export default function SessionEffects() {
   useRealtimeConnection();
+  useOfflineTickets();
+  useCheckoutResume();
   useCheckInSync();
   return null;
 }

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: {flex: 1, paddingLeft: spacing.xs},
+  title: {flex: 1},
   content: {paddingTop: spacing.xs},
   contentAboveFooter: {paddingBottom: spacing.lg},
 });

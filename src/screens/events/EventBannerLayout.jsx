@@ -32,7 +32,7 @@ function StatusBarScrim({height}) {
             <Stop
               offset="0"
               stopColor={colors.primaryDark}
-              stopOpacity={0.55}
+              stopOpacity={0.35}
             />
             <Stop offset="1" stopColor={colors.primaryDark} stopOpacity={0} />
           </LinearGradient>

@@ -74,7 +74,7 @@ function EventCard({event, onOpen}) {
             icon="time-outline"
             label={formatWeekdayTime(event.startsAt, event.timeZone)}
           />
-          <Chip icon="location-outline" label={event.city} />
+          <Chip icon="location-outline" label={event.city} numberOfLines={1} />
           <Chip icon="people-outline" label={formatAgeBand(event)} />
         </View>
         <View style={styles.spreadRow}>

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  pill: {flex: 1},
+  pill: {flex: 1, paddingHorizontal: spacing.sm},
 });

@@ -22,7 +22,7 @@ import {getSaleChip, hasFewSeatsLeft} from './saleLabels';
 import ViewerNotice from './ViewerNotice';
 
 const PAIRING_FORMAT_DESCRIPTIONS = {
-  women_meet_men: 'Non-binary guests choose which side to join',
+  women_meet_men: 'Non-binary guests choose a side',
   everyone: 'Your dates can be with anyone in the room',
 };
 

@@ -29,7 +29,7 @@ function EmptyEventList({hasFilters}) {
       <EmptyState
         icon="calendar-outline"
         title="Nothing announced yet"
-        message="New events will appear here. Check back soon."
+        message="Check back soon for new events."
       />
     );
   }
@@ -69,7 +69,7 @@ export default function EventsScreen({navigation}) {
         offlineMessage="Offline – showing saved events"
         offlineDetail={
           hasFilters
-            ? 'Nothing is saved for these filters. Change them, or wait for your connection.'
+            ? 'Nothing is saved for these filters. Try others, or reconnect.'
             : "Events will load as soon as you're back online."
         }
         contentContainerStyle={styles.list}

@@ -11,12 +11,12 @@ const SIDES = [
   {
     value: 'women',
     title: "Join the women's side",
-    subtitle: "Your dates will be with the men's side",
+    subtitle: "You'll meet the men's side",
   },
   {
     value: 'men',
     title: "Join the men's side",
-    subtitle: "Your dates will be with the women's side",
+    subtitle: "You'll meet the women's side",
   },
 ];
 

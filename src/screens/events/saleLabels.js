@@ -12,7 +12,7 @@ const SALE_STATE_CHIPS = {
 };
 
 const VIEWER_ACTION_CHIPS = {
-  view_ticket: {label: "You're going", tone: 'primary', icon: 'ticket'},
+  view_ticket: {label: "You're going", tone: 'success', icon: 'ticket'},
   resume_checkout: {label: 'Seat held', tone: 'accent', icon: 'time'},
   accept_offer: {label: 'Seat offered', tone: 'accent', icon: 'time'},
   on_waitlist: {label: 'On the waitlist', tone: 'accent', icon: 'hourglass'},

@@ -32,9 +32,7 @@ export default function TicketActions({booking}) {
         <Button
           variant={hasEventEnded ? 'onNavy' : 'accent'}
           icon="create-outline"
-          label={
-            event.pairingFormat ? 'Your dates and notes' : 'Your private notes'
-          }
+          label={event.pairingFormat ? 'Your dates and notes' : 'Private notes'}
           onPress={() => openEventScreen('Schedule')}
         />
       )}

@@ -1,6 +1,7 @@
-import {Animated, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {AppText, EventCover} from '../../components';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {
   interpolateProgress,
   useTransitionValue,
@@ -10,8 +11,6 @@ import {formatDateTime} from '../../utils/dateTime';
 import TicketStub from './TicketStub';
 
 const NOTCH_SIZE = 26;
-// Below this window height the cover shrinks, so that the QR code shows without scrolling.
-const SHORT_SCREEN_HEIGHT = 700;
 
 function TicketField({label, value}) {
   return (
@@ -58,7 +57,8 @@ function Perforation() {
 }
 
 export default function TicketCard({booking, isNew}) {
-  const {height} = useWindowDimensions();
+  // On a short phone the cover shrinks, so that the QR code shows without scrolling.
+  const coverHeight = useIsCompactScreen() ? 56 : 128;
   const progress = useTransitionValue(true, {
     duration: 2 * durations.long,
     isAnimatedOnMount: isNew,
@@ -77,7 +77,7 @@ export default function TicketCard({booking, isNew}) {
     <Animated.View style={[styles.card, entranceStyle]}>
       <EventCover
         event={event}
-        style={height < SHORT_SCREEN_HEIGHT ? styles.shortCover : styles.cover}>
+        style={[styles.cover, {minHeight: coverHeight}]}>
         {booking.status === 'checked_in' && badgeNumber ? (
           <BadgeNumber badgeNumber={badgeNumber} />
         ) : null}
@@ -103,12 +103,6 @@ export default function TicketCard({booking, isNew}) {
 const styles = StyleSheet.create({
   card: {borderRadius: radii.sheet, backgroundColor: colors.surface},
   cover: {
-    minHeight: 128,
-    borderTopLeftRadius: radii.sheet - 1,
-    borderTopRightRadius: radii.sheet - 1,
-  },
-  shortCover: {
-    minHeight: 56,
     borderTopLeftRadius: radii.sheet - 1,
     borderTopRightRadius: radii.sheet - 1,
   },

@@ -1,18 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Card, Chip, EventRow} from '../../components';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {getBookingRouteName} from '../../utils/bookingState';
 import {formatDateTime} from '../../utils/dateTime';
 import {formatOrdinal} from '../../utils/text';
 import BookingChip from './BookingChip';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 /** `row` is a booking or a waitlist entry. The card's text, status included, is its accessible name. */
 function TicketRow({row}) {
   const navigation = useNavigation();
-  const {width} = useWindowDimensions();
+  const isCompact = useIsCompactScreen();
   const {event} = row;
   const isWaitlistEntry = 'position' in row;
 
@@ -28,11 +26,11 @@ function TicketRow({row}) {
     <Card isPadded={false} onPress={handlePress}>
       <EventRow
         event={event}
-        thumbnailSize={width < NARROW_SCREEN_WIDTH ? 56 : 78}
+        thumbnailSize={isCompact ? 56 : 78}
         subtitle={`${formatDateTime(event.startsAt, event.timeZone)} · ${
           event.city
         }`}
-        hasChevron={width >= NARROW_SCREEN_WIDTH}>
+        hasChevron={!isCompact}>
         {isWaitlistEntry ? (
           <Chip
             icon="hourglass-outline"
