@@ -1,0 +1,95 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Chip,
+  EventCover,
+  RowGroup,
+  StatFigure,
+} from '../../../components';
+import {getServerTime} from '../../../services/serverClock';
+import {spacing} from '../../../theme';
+import {
+  formatDate,
+  formatDateTime,
+  formatTimeRange,
+} from '../../../utils/dateTime';
+import {formatAgeBand} from '../../../utils/labels';
+import {formatPrice} from '../../../utils/price';
+import {formatCount} from '../../../utils/text';
+import GenderBalance from '../GenderBalance';
+import {PHASE_CHIPS} from '../hostLabels';
+
+/** Returns the text of the next sale opening, or null when the sale is open to all. */
+function describeNextSale({status, earlyAccessFrom, publicSaleFrom, timeZone}) {
+  const now = getServerTime();
+  if (status === 'cancelled' || Date.parse(publicSaleFrom) <= now) {
+    return null;
+  }
+  return Date.parse(earlyAccessFrom) > now && earlyAccessFrom !== publicSaleFrom
+    ? `Early access ${formatDateTime(earlyAccessFrom, timeZone)}`
+    : `Opens to all ${formatDateTime(publicSaleFrom, timeZone)}`;
+}
+
+export default function OverviewCard({event}) {
+  const {startsAt, endsAt, timeZone} = event;
+  const nextSale = describeNextSale(event);
+  return (
+    <RowGroup>
+      <View>
+        <EventCover event={event} style={styles.cover}>
+          <Chip {...PHASE_CHIPS[event.phase]} />
+        </EventCover>
+        <View style={styles.block}>
+          <View>
+            <AppText role="heading" variant="title">
+              {event.title}
+            </AppText>
+            <AppText color="textSecondary">
+              {`${formatDate(startsAt, timeZone)}, ${formatTimeRange(
+                startsAt,
+                endsAt,
+                timeZone,
+              )}`}
+            </AppText>
+            <AppText color="textSecondary">{`${event.venueName}, ${event.city}`}</AppText>
+          </View>
+          <View style={styles.chips}>
+            <Chip
+              icon="pricetag-outline"
+              label={formatPrice(event.pricePence, event.currency)}
+            />
+            <Chip
+              icon="ticket-outline"
+              label={formatCount(event.capacity, 'seat')}
+            />
+            <Chip icon="people-outline" label={formatAgeBand(event)} />
+            {nextSale && <Chip icon="flash" tone="accent" label={nextSale} />}
+          </View>
+        </View>
+      </View>
+      {['published', 'completed'].includes(event.status) && (
+        <View style={styles.block}>
+          <View style={styles.figures}>
+            <StatFigure label="Sold" value={event.soldCount} />
+            <StatFigure label="Held" value={event.heldCount} />
+            <StatFigure label="Waiting" value={event.waitingCount} />
+            <StatFigure
+              label="Checked in"
+              value={event.checkedInCount}
+              style={styles.wideFigure}
+            />
+          </View>
+          <GenderBalance event={event} />
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {height: 112, padding: spacing.md},
+  block: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  figures: {flexDirection: 'row'},
+  wideFigure: {flex: 1.3},
+});
