@@ -1,6 +1,6 @@
 import {useRefundBooking} from '../../hooks/useHosting';
 import {formatExactAmount} from '../../utils/price';
-import MutationDialog from './MutationDialog';
+import MutationDialog from '../moderation/MutationDialog';
 import {getAttendeeName} from './hostLabels';
 
 function getDialogText(booking) {

@@ -12,7 +12,7 @@ import {
 } from '../../../hooks/useHosting';
 import {getErrorMessage} from '../../../utils/errorMessages';
 import {formatAmount} from '../../../utils/price';
-import MutationDialog from '../MutationDialog';
+import MutationDialog from '../../moderation/MutationDialog';
 
 function RefundPreview({query}) {
   if (query.isError && !query.isFetching) {

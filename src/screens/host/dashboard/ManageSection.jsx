@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ListRow, RowGroup, Section} from '../../../components';
 import {useCancelEvent, useUnpublishEvent} from '../../../hooks/useHosting';
-import MutationDialog from '../MutationDialog';
+import MutationDialog from '../../moderation/MutationDialog';
 import CancelEventDialog from './CancelEventDialog';
 import DuplicateEventSheet from './DuplicateEventSheet';
 

@@ -1,0 +1,67 @@
+"""What an event's bookings forbid an edit to change."""
+
+from datetime import date
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wellmet.bookings.models import Booking, BookingStatus
+from wellmet.events.inputs import EventInput
+from wellmet.events.lifecycle import has_bookings
+from wellmet.events.models import Event
+from wellmet.users.age import calculate_age
+from wellmet.users.models import User
+
+
+def _get_start_date(event: Event | EventInput) -> date:
+    return event.starts_at.astimezone(ZoneInfo(event.time_zone)).date()
+
+
+def _find_seat_errors(event: Event, edited: EventInput) -> dict[str, str]:
+    errors = {}
+    if edited.capacity < event.active_booking_count:
+        errors["capacity"] = "below_booked_seats"
+    booking_counts = event.gender_booking_counts
+    if any(quota < booking_counts.get(gender, 0) for gender, quota in edited.seat_quotas.items()):
+        errors["seatQuotas"] = "quota_below_booked_seats"
+    return errors
+
+
+def _find_age_errors(event: Event, edited: EventInput, birth_dates: list[date]) -> dict[str, str]:
+    errors = {}
+    for birth_date in birth_dates:
+        current_age = calculate_age(birth_date, at=event.starts_at, time_zone=event.time_zone)
+        # An attendee who left the band by editing their birth date must not block every edit.
+        if not event.age_min <= current_age <= event.age_max:
+            continue
+        edited_age = calculate_age(birth_date, at=edited.starts_at, time_zone=edited.time_zone)
+        if edited_age < edited.age_min:
+            errors["ageMin"] = "excludes_younger_attendee"
+        if edited_age > edited.age_max:
+            errors["ageMax"] = "excludes_older_attendee"
+    return errors
+
+
+async def find_booking_conflicts(
+    session: AsyncSession, event: Event, edited: EventInput
+) -> dict[str, str]:
+    """Return an error code for each field of edited that the locked event's bookings forbid.
+
+    Holds and offers count like tickets, because a payment can turn them into one at any moment.
+    """
+    result = await session.execute(
+        select(User.birth_date, Booking.status)
+        .join(Booking, Booking.user_id == User.id)
+        .where(Booking.event_id == event.id, Booking.is_active)
+    )
+    attendees = result.all()
+    birth_dates = [attendee.birth_date for attendee in attendees if attendee.birth_date]
+    errors = _find_seat_errors(event, edited) | _find_age_errors(event, edited, birth_dates)
+
+    has_check_ins = any(attendee.status is BookingStatus.CHECKED_IN for attendee in attendees)
+    if has_check_ins and _get_start_date(edited) != _get_start_date(event):
+        errors["startsAt"] = "start_day_locked"
+    if edited.pairing_format != event.pairing_format and await has_bookings(session, event):
+        errors["pairingFormat"] = "pairing_format_locked"
+    return errors
