@@ -1,12 +1,12 @@
 """What an event's bookings forbid an edit to change."""
 
-from datetime import date
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.models import Booking, BookingStatus
+from wellmet.bookings.models import TICKET_STATUSES, Booking, BookingStatus
 from wellmet.events.inputs import EventInput
 from wellmet.events.lifecycle import has_bookings
 from wellmet.events.models import Event
@@ -44,16 +44,13 @@ def _find_age_errors(event: Event, edited: EventInput, birth_dates: list[date]) 
 
 
 async def find_booking_conflicts(
-    session: AsyncSession, event: Event, edited: EventInput
+    session: AsyncSession, event: Event, edited: EventInput, *, now: datetime
 ) -> dict[str, str]:
-    """Return an error code for each field of edited that the locked event's bookings forbid.
-
-    Holds and offers count like tickets, because a payment can turn them into one at any moment.
-    """
+    """Return an error code for each field of edited that the locked event's bookings forbid."""
     result = await session.execute(
         select(User.birth_date, Booking.status)
         .join(Booking, Booking.user_id == User.id)
-        .where(Booking.event_id == event.id, Booking.is_active)
+        .where(Booking.event_id == event.id, Booking.status.in_(TICKET_STATUSES))
     )
     attendees = result.all()
     birth_dates = [attendee.birth_date for attendee in attendees if attendee.birth_date]
@@ -62,6 +59,9 @@ async def find_booking_conflicts(
     has_check_ins = any(attendee.status is BookingStatus.CHECKED_IN for attendee in attendees)
     if has_check_ins and _get_start_date(edited) != _get_start_date(event):
         errors["startsAt"] = "start_day_locked"
+    # The pick deadline, and which blocks hide a candidate, both depend on ends_at.
+    if has_check_ins and now >= event.ends_at and edited.ends_at != event.ends_at:
+        errors["endsAt"] = "end_locked"
     if edited.pairing_format != event.pairing_format and await has_bookings(session, event):
         errors["pairingFormat"] = "pairing_format_locked"
     return errors

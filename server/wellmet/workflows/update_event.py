@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wellmet.bookings.event_changes import apply_event_changes
 from wellmet.bookings.models import TICKET_STATUSES, Booking
-from wellmet.bookings.seats import offer_free_seats
 from wellmet.events import editing
 from wellmet.events.edit_guards import find_booking_conflicts
 from wellmet.events.inputs import EventChanges, merge_event_input
@@ -50,12 +50,12 @@ async def update_event(
 
     if "starts_at" in changed_columns:
         editing.validate_future_start(edited.starts_at, now=now)
-    booking_conflicts = await find_booking_conflicts(session, event, edited)
+    booking_conflicts = await find_booking_conflicts(session, event, edited, now=now)
     editing.raise_field_errors(booking_conflicts | editing.find_input_errors(edited))
     await editing.apply_event_input(session, event, edited, now=now)
 
     if changed_columns & (TIME_COLUMNS | VENUE_COLUMNS):
         await _notify_ticket_holders(session, event, changed_columns=changed_columns, now=now)
     if event.status is EventStatus.PUBLISHED:
-        await offer_free_seats(session, event, now=now)
+        await apply_event_changes(session, event, now=now)
     return event

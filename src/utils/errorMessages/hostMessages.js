@@ -11,6 +11,7 @@ export const hostMessages = {
   // Event fields
   start_in_past: 'Choose a start in the future',
   start_day_locked: "Guests have checked in, so the day can't change",
+  end_locked: "Picks have opened, so the end can't change",
   end_before_start: 'The end must be after the start',
   duration_too_long: 'An event can last up to 7 days',
   below_minimum_age: "Max age can't be below min age",

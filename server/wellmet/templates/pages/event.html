@@ -1,8 +1,4 @@
 {% extends "pages/base.html" %}
-{% set date = event.starts_at | format_date(event.time_zone) %}
-{% set start_time = event.starts_at | format_time(event.time_zone) %}
-{% set price = event.price_pence | format_amount(event.currency) if event.price_pence else "Free" %}
-{% set age_band = "Ages " ~ event.age_min ~ ("+" if event.age_max == max_age else "–" ~ event.age_max) %}
 {% set sale_label = {
   "not_open": "Coming soon",
   "early_access": "Early access",
@@ -22,7 +18,7 @@
 <meta property="og:locale" content="en_GB">
 <meta property="og:title" content="{{ event.title }}">
 <meta property="og:description" content="{{ summary }}">
-<meta property="og:url" content="{{ public_url }}/share/events/{{ event.id }}">
+<meta property="og:url" content="{{ page_url }}">
 <meta property="og:image" content="{{ image_url }}">
 <meta name="twitter:card" content="summary_large_image">
 <style>
@@ -50,7 +46,7 @@
 <h1>{{ event.title }}</h1>
 <dl>
   <dt>{{ date }}</dt>
-  <dd class="muted">{{ start_time }} – {{ event.ends_at | format_time(event.time_zone) }}</dd>
+  <dd class="muted">{{ start_time }} – {{ end_time }}</dd>
   <dt>{{ event.venue_name }}</dt>
   <dd class="muted">{{ event.venue_address }}, {{ event.city }}</dd>
 </dl>
