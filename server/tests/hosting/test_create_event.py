@@ -1,4 +1,3 @@
-
 import pytest
 
 from wellmet.photos.models import PhotoPurpose

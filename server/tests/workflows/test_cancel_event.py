@@ -3,6 +3,7 @@ import asyncio
 from sqlalchemy import select
 
 from tests.support.notifications import list_notification_kinds, list_notifications
+from tests.support.payments import run_payment_jobs
 from wellmet.audit.models import AuditEntry
 from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import EventStatus
@@ -78,6 +79,25 @@ async def test_parallel_cancellations_make_one_refund(staff_client, factory, dat
 
     assert [response.json()["status"] for response in responses] == ["cancelled", "cancelled"]
     assert await database.fetch_rows(SELECT_REFUNDED_BOOKING_IDS) == [(booking.id,)]
+
+
+async def test_cancellation_makes_no_processor_request(staff_client, factory, payment_gateway):
+    event = await factory.create_event(capacity=400)
+    await factory.create_paid_bookings(event=event, count=400)
+
+    response = await cancel_event(staff_client, event)
+
+    assert (response.status_code, payment_gateway.processor.request_count) == (200, 0)
+
+
+async def test_queued_refunds_are_paid_by_the_job(staff_client, factory, context):
+    event = await factory.create_event()
+    booking = await factory.create_paid_booking(event=event)
+
+    await cancel_event(staff_client, event)
+    await run_payment_jobs(context)
+
+    assert (await factory.reload_row(booking)).status == "refunded"
 
 
 async def test_cancellation_is_audited_with_its_total(staff_client, factory, database):

@@ -25,7 +25,7 @@ _TICKET_STATES = {
     BookingStatus.PAID: StaffBookingState.BOOKED,
     BookingStatus.CHECKED_IN: StaffBookingState.CHECKED_IN,
 }
-_OUTCOME_STATES = {
+_OUTCOME_STATES: dict[ChargeOutcome | None, StaffBookingState] = {
     ChargeOutcome.DISPUTED: StaffBookingState.DISPUTED,
     ChargeOutcome.FORFEITED: StaffBookingState.FORFEITED,
 }

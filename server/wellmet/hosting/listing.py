@@ -45,7 +45,7 @@ async def list_event_group(
 
     # One index range for each status: with OR, PostgreSQL would sort every matching event.
     branches = [statement.where(condition) for condition in _get_status_conditions(group, now=now)]
-    listed_event = aliased(Event, union_all(*branches).subquery())
+    listed_event: type[Event] = aliased(Event, union_all(*branches).subquery())
     count_tickets = select(func.count()).where(
         Booking.event_id == listed_event.id, Booking.status.in_(TICKET_STATUSES)
     )

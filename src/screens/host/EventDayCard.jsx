@@ -52,6 +52,15 @@ export default function EventDayCard({event}) {
           icon="scan-outline"
           onPress={() => openScreen('CheckIn')}
         />
+        {event.pairingFormat && (
+          <Button
+            label="Table rotation"
+            icon="sync-outline"
+            variant="secondary"
+            size="small"
+            onPress={() => openScreen('Rotation')}
+          />
+        )}
       </View>
     </RowGroup>
   );
