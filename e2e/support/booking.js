@@ -84,3 +84,27 @@ export function approvePayment(server, paymentRef) {
     body: {outcome: 'success'},
   });
 }
+
+/** Signs in as the owner of a new booking, paid by default, and opens it from My tickets. */
+export async function openTicket(app, options) {
+  const data = await createBookingData(app.server, {
+    bookingMethod: 'create_paid_booking',
+    ...options,
+  });
+  await app.signIn(data.user.email);
+  await app.openTab('My tickets');
+  await app.page.getByRole('tab', {name: 'Upcoming'}).waitFor();
+  await openEventCard(app, data.event);
+  return data;
+}
+
+/** Opens `routeName` for a new booking as a notification does, with no saved copy of it. */
+export async function openUnsavedBooking(app, routeName, options) {
+  const {user, booking} = await createBookingData(app.server, {
+    bookingMethod: 'create_paid_booking',
+    ...options,
+  });
+  await app.stallRequests('GET /bookings');
+  await app.signIn(user.email);
+  await app.openScreen(routeName, {bookingId: booking.id});
+}

@@ -22,7 +22,7 @@ const PERIOD_OPTIONS = toOptions({upcoming: 'Upcoming', past: 'Past'});
 
 const EMPTY_STATES = {
   upcoming: {
-    title: 'No tickets yet',
+    title: 'Nothing booked',
     message: 'Book an event and your ticket will be waiting here.',
   },
   past: {
