@@ -19,7 +19,7 @@ const ROUTE_NAMES = `
   Chat CheckIn Checkout CloseRound DeleteAccount EditProfile EventBookings EventDashboard
   EventDetail EventEditor FailedRefunds Feedback FeedbackSummary Home Inbox Legal
   MatchProfile MemberDetail Picks ReportDetail Roster Rotation SafetyAdvice Schedule
-  Ticket VerifyCode`
+  StaffEventGroup Ticket VerifyCode`
   .trim()
   .split(/\s+/);
 

@@ -6,8 +6,8 @@ import {
 } from './contactSheets';
 import {test} from './test';
 
-// After a resize, the safe-area insets and onLayout handlers take a few frames to apply.
-const LAYOUT_DELAY_MS = 300;
+// After a resize or a scroll, insets and layout handlers take a few frames to apply.
+const LAYOUT_DELAY_MS = 250;
 
 async function waitUntilPainted(page) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -46,6 +46,7 @@ export const scene = test.extend({
         await page.setViewportSize(viewport);
         await waitUntilPainted(page);
         await locator.first().scrollIntoViewIfNeeded();
+        await waitUntilPainted(page);
         await page.screenshot({
           path: getScreenshotPath(featureName, viewport, fileName),
         });
