@@ -3,9 +3,14 @@ import {useIsOffline} from '../hooks/useIsOffline';
 import {spacing} from '../theme';
 import Chip from './Chip';
 
-export default function OfflineBanner({message = "You're offline", style}) {
+/** `isForced` shows the banner while HTTP works, as when only the socket is disconnected. */
+export default function OfflineBanner({
+  message = "You're offline",
+  isForced = false,
+  style,
+}) {
   const isOffline = useIsOffline();
-  if (!isOffline) {
+  if (!isOffline && !isForced) {
     return null;
   }
   return (

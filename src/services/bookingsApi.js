@@ -1,22 +1,8 @@
+import {fetchAllPages} from './fetchAllPages';
 import {httpClient} from './httpClient';
 
 /** @typedef {import('./apiTypes').components['schemas']['BookingResponse']} Booking */
 /** @typedef {import('./apiTypes').components['schemas']['WaitlistEntryResponse']} WaitlistEntry */
-
-const MAX_PAGE_SIZE = 100;
-
-async function fetchAllPages(path) {
-  const items = [];
-  let cursor = null;
-  do {
-    const response = await httpClient.get(path, {
-      params: {cursor, limit: MAX_PAGE_SIZE},
-    });
-    items.push(...response.data.items);
-    cursor = response.data.nextCursor;
-  } while (cursor);
-  return {items};
-}
 
 /**
  * Fetches every page, because every ticket must be available offline.

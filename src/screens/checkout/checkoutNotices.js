@@ -67,6 +67,11 @@ const NOTICES = {
     message:
       "If the payment still goes through, you'll get your ticket, or a full refund if the seat has gone.",
   },
+  eventChanged: {
+    icon: 'people',
+    title: 'This event has changed',
+    message: "It's now for another age group. You haven't been charged.",
+  },
   eventCancelled: {
     icon: 'close',
     tone: 'error',
@@ -78,6 +83,7 @@ const NOTICES = {
 const NOTICES_BY_CANCELLATION_REASON = {
   payment_declined: NOTICES.paymentDeclined,
   offer_declined: NOTICES.offerDeclined,
+  event_changed: NOTICES.eventChanged,
   event_cancelled: NOTICES.eventCancelled,
 };
 
