@@ -7,7 +7,11 @@ from sqlalchemy import select
 from dev.processor.callbacks import sign_event
 from tests.support.client import ApiClient
 from wellmet.bookings import jobs as booking_jobs
+from wellmet.bookings.cancellation import cancel_event_bookings
+from wellmet.bookings.event_changes import apply_event_changes
 from wellmet.bookings.models import Booking, BookingStatus
+from wellmet.events.models import EventStatus
+from wellmet.events.service import lock_event
 from wellmet.workflows import jobs as workflow_jobs
 
 
@@ -80,3 +84,18 @@ class CallbackClient:
         charge = self._processor.pay_session(purchase.payment_ref)
         await self.deliver_events()
         return charge
+
+
+async def edit_event(context, event, **columns):
+    async with context.database.begin_transaction() as session:
+        locked_event = await lock_event(session, event.id)
+        for name, value in columns.items():
+            setattr(locked_event, name, value)
+        await apply_event_changes(session, locked_event, now=context.clock.get_time())
+
+
+async def cancel_event(context, event):
+    async with context.database.begin_transaction() as session:
+        locked_event = await lock_event(session, event.id)
+        locked_event.status = EventStatus.CANCELLED
+        return await cancel_event_bookings(session, locked_event, now=context.clock.get_time())

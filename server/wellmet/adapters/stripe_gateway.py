@@ -136,7 +136,7 @@ class StripeGateway:
         )
 
     def parse_callback(self, body: bytes, headers: Mapping[str, str]) -> Callback | None:
-        signature = headers.get("stripe-signature", "")
+        signature = headers.get("Stripe-Signature", "")
         try:
             event = self._client.construct_event(body, signature, self._webhook_secret)
         # A body that is not UTF-8 raises ValueError, and a signature that is not ASCII TypeError.

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, insert, update
+from sqlalchemy import and_, case, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.adapters.payment_gateway import CheckoutRequest, OpenCheckout, PaidCheckout
@@ -67,12 +67,13 @@ async def record_checkout_expiry(session: AsyncSession, *, payment_ref: str) -> 
 
 
 async def reschedule_payment(session: AsyncSession, claimed: Payment, *, due_at: datetime) -> None:
-    """End the lease on claimed. A due_at that was changed during the lease takes precedence."""
+    """End the lease on claimed. If it was ended or settled meanwhile, it keeps its new due_at."""
+    is_unchanged = and_(Payment.status == claimed.status, Payment.due_at.is_not(None))
     await session.execute(
         update(Payment)
         .where(Payment.id == claimed.id)
         .values(
-            due_at=case((Payment.due_at == claimed.due_at, due_at), else_=Payment.due_at),
+            due_at=case((is_unchanged, due_at), else_=Payment.due_at),
             locked_until=None,
         )
     )
