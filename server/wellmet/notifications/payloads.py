@@ -1,7 +1,8 @@
 """The payload of each kind of notification. A user gets one notification per deduplication key."""
 
+from collections.abc import Mapping
 from datetime import datetime
-from typing import ClassVar, Self
+from typing import Any, ClassVar, Self, get_args
 from uuid import UUID, uuid4
 
 from pydantic import Field
@@ -21,6 +22,10 @@ class NotificationPayload(ApiModel):
 
     def get_deduplication_key(self) -> str:
         raise NotImplementedError
+
+    def is_expired(self, now: datetime) -> bool:
+        """An expired notification stays in the inbox, but is not displayed or e-mailed."""
+        return False
 
 
 class EventPayload(NotificationPayload):
@@ -61,6 +66,9 @@ class ReminderPayload(BookingPayload):
         """Include starts_at, so that a moved event has reminders of its own."""
         return build_deduplication_key(self.kind, self.event_id, int(self.starts_at.timestamp()))
 
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.starts_at
+
 
 class Reminder24hPayload(ReminderPayload):
     kind = NotificationKind.REMINDER_24H
@@ -74,6 +82,9 @@ class PicksOpenPayload(EventPayload):
     kind = NotificationKind.PICKS_OPEN
 
     pick_deadline: datetime
+
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.pick_deadline
 
 
 class RoundResultPayload(EventPayload):
@@ -90,6 +101,9 @@ class NewEventPayload(EventPayload):
     kind = NotificationKind.NEW_EVENT
 
     is_early_access: bool
+
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.starts_at
 
 
 class TicketConfirmedPayload(BookingPayload):
@@ -123,6 +137,9 @@ class WaitlistOfferPayload(BookingPayload):
     kind = NotificationKind.WAITLIST_OFFER
 
     expires_at: datetime
+
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.expires_at
 
 
 class EventChangedPayload(BookingPayload):
@@ -160,6 +177,9 @@ class NewMessagePayload(NotificationPayload):
     def get_deduplication_key(self) -> str:
         return build_deduplication_key(self.kind, self.match_id)
 
+    def is_expired(self, now: datetime) -> bool:
+        return now >= self.chat_expires_at
+
 
 class NewReportPayload(NotificationPayload):
     kind = NotificationKind.NEW_REPORT
@@ -168,3 +188,29 @@ class NewReportPayload(NotificationPayload):
 
     def get_deduplication_key(self) -> str:
         return build_deduplication_key(self.kind, self.report_id)
+
+
+AnyPayload = (
+    Reminder24hPayload
+    | Reminder2hPayload
+    | PicksOpenPayload
+    | RoundResultPayload
+    | NewMessagePayload
+    | FeedbackRequestPayload
+    | NewEventPayload
+    | TicketConfirmedPayload
+    | TicketRefundedPayload
+    | ChargeRefundedPayload
+    | WaitlistOfferPayload
+    | EventChangedPayload
+    | EventCancelledPayload
+    | NewReportPayload
+)
+
+_PAYLOAD_TYPE_BY_KIND: dict[str, type[AnyPayload]] = {
+    payload_type.kind: payload_type for payload_type in get_args(AnyPayload)
+}
+
+
+def parse_payload(kind: str, payload: Mapping[str, Any]) -> AnyPayload:
+    return _PAYLOAD_TYPE_BY_KIND[kind].model_validate(payload)
