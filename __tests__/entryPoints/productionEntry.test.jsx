@@ -11,6 +11,13 @@ jest.mock('react-native-image-crop-picker', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@notifee/react-native', () =>
+  require('../support/fakeNativeNotifications').loadNotifee(),
+);
+jest.mock(
+  'react-native-background-fetch',
+  () => require('../support/fakeNativeNotifications').fakeBackgroundFetch,
+);
 
 const RELEASE_API_URL = 'https://release.wellmet.example';
 const componentProviders = new Map();

@@ -1,5 +1,6 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
+import {createFakeNotifier} from './fakeNotifier';
 
 export function createFakeTokenStore({token = null} = {}) {
   let storedToken = token;
@@ -89,6 +90,7 @@ export function createFakeAdapters(overrides = {}) {
     qrScanner: createFakeQrScanner(),
     datePicker: createFakeDatePicker(),
     paymentProvider: createFakePaymentProvider(),
+    notifier: createFakeNotifier(),
     ...overrides,
   };
 }

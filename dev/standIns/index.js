@@ -1,5 +1,6 @@
 import {createPaymentProvider} from '../../src/adapters/payment/createPaymentProvider';
 import {datePicker} from './datePicker';
+import {notifier} from './notifier';
 import {photoPicker} from './photoPicker';
 import {qrScanner} from './qrScanner';
 import {systemSettings} from './systemSettings';
@@ -10,6 +11,7 @@ import {tokenStore} from './tokenStore';
 export function createStandIns() {
   return {
     datePicker,
+    notifier,
     paymentProvider: createPaymentProvider(TestPaymentSheet),
     photoPicker,
     qrScanner,

@@ -19,7 +19,7 @@ from wellmet.core.database import Database
 from wellmet.core.error_handlers import add_error_handlers
 from wellmet.core.logging import configure_logging
 from wellmet.core.settings import Settings
-from wellmet.notifications.push_sender import InboxPushSender
+from wellmet.notifications.push_sender import SocketPushSender
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
@@ -33,7 +33,7 @@ def create_development_context(settings: Settings, clock: Clock) -> AppContext:
         mailer=TerminalMailer(),
         payment_gateway=DevPaymentGateway(settings),
         photo_store=FilePhotoStore(settings.photo_directory),
-        push_sender=InboxPushSender(database, clock),
+        push_sender=SocketPushSender(database),
     )
 
 

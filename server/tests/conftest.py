@@ -17,7 +17,7 @@ from wellmet.api import create_api
 from wellmet.app import create_app
 from wellmet.core.context import AppContext
 from wellmet.core.database import Database
-from wellmet.notifications.push_sender import InboxPushSender
+from wellmet.notifications.push_sender import SocketPushSender
 
 
 @pytest.fixture(scope="session")
@@ -69,8 +69,8 @@ def payment_gateway(settings):
 
 
 @pytest.fixture
-def push_sender(database, clock):
-    return InboxPushSender(database, clock)
+def push_sender(database):
+    return SocketPushSender(database)
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from wellmet.core.context import Adapters
 from wellmet.core.database import Database
 from wellmet.core.logging import configure_logging
 from wellmet.core.settings import Settings, load_settings
-from wellmet.notifications.push_sender import InboxPushSender
+from wellmet.notifications.push_sender import SocketPushSender
 
 settings = load_settings(Settings)
 configure_logging()
@@ -24,6 +24,6 @@ app = create_app(
         mailer=SmtpMailer(settings),
         payment_gateway=StripeGateway(settings),
         photo_store=FilePhotoStore(settings.photo_directory),
-        push_sender=InboxPushSender(database, clock),
+        push_sender=SocketPushSender(database),
     ),
 )

@@ -1,5 +1,6 @@
 import {useCheckInSync} from '../hooks/useCheckInSync';
 import {useCheckoutResume} from '../hooks/useCheckoutResume';
+import {useNotificationEffects} from '../hooks/useNotificationEffects';
 import {useOfflineTickets} from '../hooks/useOfflineTickets';
 import {useRealtimeConnection} from '../hooks/useRealtime';
 
@@ -9,5 +10,6 @@ export default function SessionEffects() {
   useOfflineTickets();
   useCheckoutResume();
   useCheckInSync();
+  useNotificationEffects();
   return null;
 }

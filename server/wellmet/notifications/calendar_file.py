@@ -12,7 +12,7 @@ from wellmet.bookings.models import TICKET_STATUSES, Booking
 from wellmet.core.errors import NotFoundError
 from wellmet.core.settings import Settings
 from wellmet.core.signing import create_signed_url
-from wellmet.events.models import Event, EventStatus
+from wellmet.events.models import Event
 from wellmet.sharing.urls import build_event_page_url
 
 CALENDAR_FILE_NAME = "wellmet-event.ics"
@@ -22,23 +22,20 @@ LINK_LIFETIME = timedelta(minutes=5)
 
 def build_calendar_file(settings: Settings, event: Event, *, now: datetime) -> bytes:
     """The file has no booking code, because people share their calendars."""
-    entry = icalendar.Event()
-    # With the same UID and a higher SEQUENCE, a later file replaces the earlier entry.
-    entry.add("uid", f"{event.id}@{urlsplit(settings.public_url).hostname}")
-    entry.add("sequence", max(0, int((now - event.created_at).total_seconds())))
-    entry.add("dtstamp", now)
-    entry.add("dtstart", event.starts_at)
-    entry.add("dtend", event.ends_at)
-    entry.add("summary", event.title)
-    entry.add("location", f"{event.venue_name}, {event.venue_address}, {event.city}")
-    entry.add("description", f"{event.description}\n\nYour ticket is in the Wellmet app.")
-    entry.add("url", build_event_page_url(settings, event.id))
-    entry.add("status", "CANCELLED" if event.status is EventStatus.CANCELLED else "CONFIRMED")
-    entry.add("class", "PRIVATE")
-
-    calendar = icalendar.Calendar()
-    calendar.add("prodid", "-//Wellmet//Tickets//EN")
-    calendar.add("version", "2.0")
+    entry = icalendar.Event.new(
+        # With the same uid and a higher sequence, a later file replaces the earlier entry.
+        uid=f"{event.id}@{urlsplit(settings.public_url).hostname}",
+        sequence=max(0, int((now - event.created_at).total_seconds())),
+        stamp=now,
+        start=event.starts_at,
+        end=event.ends_at,
+        summary=event.title,
+        location=f"{event.venue_name}, {event.venue_address}, {event.city}",
+        description=f"{event.description}\n\nYour ticket is in the Wellmet app.",
+        url=build_event_page_url(settings, event.id),
+        classification=icalendar.CLASS.PRIVATE,
+    )
+    calendar = icalendar.Calendar.new(prodid="-//Wellmet//Tickets//EN")
     calendar.add_component(entry)
     content: bytes = calendar.to_ical()
     return content

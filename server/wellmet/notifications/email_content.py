@@ -8,7 +8,9 @@ from wellmet.notifications.payloads import (
     ChargeRefundedPayload,
     EventCancelledPayload,
     EventChangedPayload,
+    NewReportPayload,
     NotificationPayload,
+    PhotoRemovedPayload,
     PicksOpenPayload,
     RoundResultPayload,
     TicketConfirmedPayload,
@@ -38,6 +40,18 @@ UNREAD_MESSAGE_CONTENT = EmailContent(
     highlight="Open Matches in the Wellmet app to reply",
     closing="Chats close 7 days after you match, so don't leave it too long.",
 )
+_PHOTO_REMOVED_CONTENT = EmailContent(
+    subject="About your Wellmet profile",
+    heading="We removed one of your photos",
+    introduction="It didn't meet our guidelines. You can add another in your profile.",
+    closing="Think we got it wrong? Reply to this e-mail and we'll take another look.",
+)
+_NEW_REPORT_CONTENT = EmailContent(
+    subject="A new report needs reviewing",
+    heading="A member has made a report",
+    introduction="The two people are already blocked from each other.",
+    highlight="Open Reports in the app's Host tab to review it",
+)
 
 
 def build_email_content(payload: NotificationPayload) -> EmailContent:
@@ -58,6 +72,10 @@ def build_email_content(payload: NotificationPayload) -> EmailContent:
             return _describe_open_picks(payload)
         case RoundResultPayload():
             return _describe_round_result(payload)
+        case PhotoRemovedPayload():
+            return _PHOTO_REMOVED_CONTENT
+        case NewReportPayload():
+            return _NEW_REPORT_CONTENT
     raise ValueError(f"kind={payload.kind} has no e-mail")
 
 

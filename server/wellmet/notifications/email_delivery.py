@@ -27,7 +27,9 @@ MAX_RETRY_DURATION = timedelta(days=5)
 async def send_due_emails(context: AppContext) -> None:
     """Send batches until none is due, or until a whole batch fails and SMTP is presumably down."""
     while rows := await _claim_batch(context):
-        retry_times = await asyncio.gather(*(_attempt_delivery(context, *row) for row in rows))
+        retry_times = await asyncio.gather(
+            *(_attempt_delivery(context, row.OutgoingEmail, row.email, row.Event) for row in rows)
+        )
         email_ids = [row.OutgoingEmail.id for row in rows]
         await release_leases(
             context.database, OutgoingEmail, dict(zip(email_ids, retry_times, strict=True))

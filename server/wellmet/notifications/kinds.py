@@ -17,6 +17,7 @@ class NotificationKind(StrEnum):
     WAITLIST_OFFER = "waitlist_offer"
     EVENT_CHANGED = "event_changed"
     EVENT_CANCELLED = "event_cancelled"
+    PHOTO_REMOVED = "photo_removed"
     NEW_REPORT = "new_report"
 
 
@@ -50,4 +51,6 @@ EMAILED_KINDS = (
     NotificationKind.WAITLIST_OFFER,
     NotificationKind.EVENT_CHANGED,
     NotificationKind.EVENT_CANCELLED,
+    NotificationKind.PHOTO_REMOVED,
+    NotificationKind.NEW_REPORT,
 )

@@ -181,6 +181,15 @@ class NewMessagePayload(NotificationPayload):
         return now >= self.chat_expires_at
 
 
+class PhotoRemovedPayload(NotificationPayload):
+    kind = NotificationKind.PHOTO_REMOVED
+
+    photo_id: UUID
+
+    def get_deduplication_key(self) -> str:
+        return build_deduplication_key(self.kind, self.photo_id)
+
+
 class NewReportPayload(NotificationPayload):
     kind = NotificationKind.NEW_REPORT
 
@@ -204,6 +213,7 @@ AnyPayload = (
     | WaitlistOfferPayload
     | EventChangedPayload
     | EventCancelledPayload
+    | PhotoRemovedPayload
     | NewReportPayload
 )
 

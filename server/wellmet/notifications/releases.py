@@ -78,7 +78,9 @@ async def _lock_incomplete_fan_out(session: AsyncSession) -> NotificationFanOut 
 async def _record_next_batch(
     session: AsyncSession, fan_out: NotificationFanOut, *, now: datetime
 ) -> None:
-    event = await session.scalar(select(Event).where(Event.id == fan_out.event_id, _is_on_sale(now)))
+    event = await session.scalar(
+        select(Event).where(Event.id == fan_out.event_id, _is_on_sale(now))
+    )
     if event is None:
         await session.delete(fan_out)
         return

@@ -1,2 +1,4 @@
+import InboxScreen from '../../screens/notifications/InboxScreen';
+
 /** @type {import('./index').RouteDefinition[]} */
-export const notificationRoutes = [];
+export const notificationRoutes = [{name: 'Inbox', component: InboxScreen}];
