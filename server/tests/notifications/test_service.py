@@ -1,18 +1,13 @@
 import pytest
 
 from tests.support.notifications import list_notification_kinds, list_notifications
-from wellmet.notifications.payloads import EventCancelledPayload, RoundResultPayload
+from wellmet.notifications.payloads import EventCancelledPayload
 from wellmet.notifications.service import (
     delete_chat_notifications,
     erase_user_notifications,
     mark_chat_notification_read,
     record_notifications,
 )
-
-
-@pytest.fixture
-def result_payload(event):
-    return RoundResultPayload.from_event(event, match_count=1)
 
 
 @pytest.fixture
