@@ -11,6 +11,12 @@ const NO_MESSAGES = [];
  * @property {?string} errorCode null while the message is being sent
  */
 
+function findPendingMessage(state, {matchId, clientMessageId}) {
+  return state.queues[matchId]?.find(
+    message => message.clientMessageId === clientMessageId,
+  );
+}
+
 /** Composer drafts and messages that the server has not acknowledged, each keyed by match id. */
 const unsentMessagesSlice = createSlice({
   name: 'unsentMessages',
@@ -19,13 +25,21 @@ const unsentMessagesSlice = createSlice({
     draftSaved(state, {payload: {matchId, text}}) {
       state.drafts[matchId] = text;
     },
-    pendingMessageUpdated(state, {payload: message}) {
-      state.queues[message.matchId] ??= [];
-      const queue = state.queues[message.matchId];
-      const index = queue.findIndex(
-        ({clientMessageId}) => clientMessageId === message.clientMessageId,
-      );
-      queue[index === -1 ? queue.length : index] = message;
+    messageQueued(state, {payload}) {
+      const retriedMessage = findPendingMessage(state, payload);
+      if (retriedMessage) {
+        retriedMessage.errorCode = null;
+      } else {
+        state.queues[payload.matchId] ??= [];
+        state.queues[payload.matchId].push({...payload, errorCode: null});
+      }
+    },
+    messageFailed(state, {payload}) {
+      // A sign-out or a block during the send has already removed the message.
+      const message = findPendingMessage(state, payload);
+      if (message) {
+        message.errorCode = payload.errorCode;
+      }
     },
     pendingMessageRemoved(state, {payload: {matchId, clientMessageId}}) {
       state.queues[matchId] = (state.queues[matchId] ?? []).filter(
@@ -58,7 +72,8 @@ export function selectInterruptedMessages(state) {
 export const {
   chatRemoved,
   draftSaved,
+  messageFailed,
+  messageQueued,
   pendingMessageRemoved,
-  pendingMessageUpdated,
 } = unsentMessagesSlice.actions;
 export default unsentMessagesSlice.reducer;

@@ -1,0 +1,33 @@
+function getLocalDay(message) {
+  return new Date(message.createdAt).toDateString();
+}
+
+/**
+ * Return `{key, message, isOwn, isPending, isFirstOfDay}` for each message, newest first.
+ * A message keeps its key when it changes from pending to stored.
+ */
+export function buildMessageRows({messages, pendingMessages, otherUserId}) {
+  const storedRows = messages.map(message => {
+    const isOwn = message.senderId !== otherUserId;
+    const key = (isOwn && message.clientMessageId) || message.id;
+    return {key, message, isOwn, isPending: false};
+  });
+  // A message can be stored although its acknowledgement was lost.
+  const storedKeys = new Set(storedRows.map(row => row.key));
+  const pendingRows = pendingMessages
+    .filter(message => !storedKeys.has(message.clientMessageId))
+    .map(message => ({
+      key: message.clientMessageId,
+      message,
+      isOwn: true,
+      isPending: true,
+    }))
+    .reverse();
+
+  const rows = [...pendingRows, ...storedRows];
+  const days = rows.map(row => getLocalDay(row.message));
+  return rows.map((row, index) => ({
+    ...row,
+    isFirstOfDay: days[index] !== days[index + 1],
+  }));
+}
