@@ -32,24 +32,24 @@ export default function CloseRoundScreen({route}) {
 
   function renderRound(matchingRound) {
     const {event} = matchingRound;
-    const isPending = event.status === 'published';
+    const isPublished = event.status === 'published';
     return (
       <>
         <ScrollContent onRefresh={query.refetch}>
-          {isPending && <UnsentScansWarning eventId={eventId} />}
+          {isPublished && <UnsentScansWarning eventId={eventId} />}
           <Card isPadded={false}>
             <EventRow
               event={event}
               subtitle={formatDateTime(event.startsAt, event.timeZone)}
             />
           </Card>
-          {isPending ? (
+          {isPublished ? (
             <RoundProgress matchingRound={matchingRound} />
           ) : (
             <RoundResult matchingRound={matchingRound} />
           )}
         </ScrollContent>
-        {isPending && <CloseRoundFooter matchingRound={matchingRound} />}
+        {isPublished && <CloseRoundFooter matchingRound={matchingRound} />}
       </>
     );
   }
