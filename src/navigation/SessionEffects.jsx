@@ -1,3 +1,4 @@
+import {useChatEvents} from '../hooks/useChatEvents';
 import {useCheckInSync} from '../hooks/useCheckInSync';
 import {useCheckoutResume} from '../hooks/useCheckoutResume';
 import {useNotificationEffects} from '../hooks/useNotificationEffects';
@@ -7,6 +8,7 @@ import {useRealtimeConnection} from '../hooks/useRealtime';
 /** Runs the effects that last as long as the signed-in screens do. */
 export default function SessionEffects() {
   useRealtimeConnection();
+  useChatEvents();
   useOfflineTickets();
   useCheckoutResume();
   useCheckInSync();
