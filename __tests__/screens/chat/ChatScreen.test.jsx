@@ -125,9 +125,13 @@ test('returns to Matches after a block in a closed chat', async () => {
 });
 
 describe('rendering', () => {
+  function spyOnListRenders() {
+    return jest.spyOn(FlatList.prototype, 'render').mockClear();
+  }
+
   test('a keystroke does not re-render the list', async () => {
     await renderLoadedChat();
-    const renderList = jest.spyOn(FlatList.prototype, 'render');
+    const renderList = spyOnListRenders();
 
     typeMessage('H');
 
@@ -137,7 +141,7 @@ describe('rendering', () => {
 
   test('a countdown tick does not re-render the list', async () => {
     await renderLoadedChat();
-    const renderList = jest.spyOn(FlatList.prototype, 'render');
+    const renderList = spyOnListRenders();
 
     advanceServerClock(24);
 

@@ -4,7 +4,6 @@ import {
   buildErrorResponse,
   buildEvent,
   buildPage,
-  createFakeNotifier,
   fakeApi,
   getCurrentRoute,
   getInstantInHours,
@@ -12,6 +11,7 @@ import {
   pressButton,
   renderScreen,
 } from '../../support';
+import {createFakeNotifier} from '../../support/fakeNotifier';
 import {buildMatch, buildMessage} from '../../support/matchingFixtures';
 
 function renderMatches(matches, options) {
