@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from wellmet.core.models import Base
 
 # Planning time grows with the cube of the participant count.
-MAX_PARTICIPANT_COUNT = 100
+MAX_PARTICIPANT_COUNT = 80
 MAX_ROUND_COUNT = 30
 MAX_ROUND_MINUTES = 30
 
