@@ -4,6 +4,8 @@ import {useCheckoutResume} from '../hooks/useCheckoutResume';
 import {useNotificationEffects} from '../hooks/useNotificationEffects';
 import {useOfflineTickets} from '../hooks/useOfflineTickets';
 import {useRealtimeConnection} from '../hooks/useRealtime';
+import {useRotationSync} from '../hooks/useRotation';
+import {useScheduleSync} from '../hooks/useSchedule';
 
 /** Runs the effects that last as long as the signed-in screens do. */
 export default function SessionEffects() {
@@ -13,5 +15,7 @@ export default function SessionEffects() {
   useCheckoutResume();
   useCheckInSync();
   useNotificationEffects();
+  useRotationSync();
+  useScheduleSync();
   return null;
 }

@@ -5,6 +5,7 @@ import {USER_KEY_PREFIX} from '../services/userStorage';
 import eventFilters from './eventFiltersSlice';
 import pickDrafts from './pickDraftsSlice';
 import privateNotes from './privateNotesSlice';
+import rotationProgress from './rotationProgressSlice';
 import scanQueue from './scanQueueSlice';
 import session, {sessionEnded, sessionStarted} from './sessionSlice';
 import unsentMessages from './unsentMessagesSlice';
@@ -15,13 +16,20 @@ const PERSIST_CONFIG = {
   storage: AsyncStorage,
   // After its default timeout, redux-persist would overwrite storage that is slow to read.
   timeout: 0,
-  whitelist: ['pickDrafts', 'privateNotes', 'scanQueue', 'unsentMessages'],
+  whitelist: [
+    'pickDrafts',
+    'privateNotes',
+    'rotationProgress',
+    'scanQueue',
+    'unsentMessages',
+  ],
 };
 
 const combinedReducer = combineReducers({
   eventFilters,
   pickDrafts,
   privateNotes,
+  rotationProgress,
   scanQueue,
   session,
   unsentMessages,
