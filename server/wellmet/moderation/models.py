@@ -8,7 +8,9 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     SQLColumnExpression,
+    Text,
     exists,
+    func,
     or_,
     text,
 )
@@ -16,6 +18,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.sql.selectable import Exists
 
 from wellmet.core.models import Base, UuidPrimaryKey
+from wellmet.users.models import User
 
 type UserIdOperand = UUID | SQLColumnExpression[UUID]
 
@@ -55,7 +58,7 @@ class Report(Base):
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     reported_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Lets staff suspend the address after the reported account has been deleted.
-    reported_email_hash: Mapped[str | None]
+    reported_email_hash: Mapped[str | None] = mapped_column(index=True)
     # The event at which the two users met.
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
     # None for a report from the picks grid. Not a foreign key, because a report outlives its match.
@@ -81,6 +84,28 @@ class EvidenceMessage(Base):
     is_from_reported: Mapped[bool]
     text: Mapped[str]
     sent_at: Mapped[datetime]
+
+
+def _index_search_key(name: str, value: SQLColumnExpression[str | None]) -> ColumnElement[str]:
+    """Index users by value in the C collation, where a prefix is a range, and return that key."""
+    key = value.label(name)
+    # Alembic does not reflect a collation, so one inside the expression would never compare equal.
+    Index(f"ix_users_{name}", key, User.id, postgresql_ops={name: 'COLLATE "C"'})
+    return value.collate("C")
+
+
+# The keys of the member search. A migration defines fold_search_text: no letter case or accents.
+NAME_SEARCH_KEY = _index_search_key(
+    "name_search_key", func.fold_search_text(User.first_name, type_=Text)
+)
+EMAIL_SEARCH_KEY = _index_search_key("email_search_key", User.email)
+# Narrows the search for the new account of a suspended address.
+Index("ix_users_created_at", User.created_at)
+
+
+def is_visible_to(staff_id: UUID) -> ColumnElement[bool]:
+    """Return the SQL condition that staff_id may see a report: nobody sees one on themselves."""
+    return Report.reported_id != staff_id
 
 
 def has_blocked(blocker_id: UserIdOperand, blocked_id: UserIdOperand) -> Exists:

@@ -13,6 +13,7 @@ import {
 import {useCurrentUserQuery} from '../../hooks/useCurrentUser';
 import {useOperator} from '../../hooks/useLegal';
 import {spacing} from '../../theme';
+import NotificationSettingsSection from '../notifications/NotificationSettingsSection';
 import AccountHeader from './AccountHeader';
 import DownloadDataRow from './DownloadDataRow';
 import SignOutRow from './SignOutRow';
@@ -59,6 +60,7 @@ export default function AccountScreen({navigation}) {
             />
           </NoticeCard>
         )}
+        <NotificationSettingsSection />
         <Section title="Safety and privacy">
           <RowGroup>
             <ListRow

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {
   Button,
   Footer,
+  MutationDialog,
   NoticeCard,
   PatternHeader,
   QueryState,
@@ -10,7 +11,6 @@ import {
 } from '../../components';
 import {useDeleteAccount, useDeletionPreview} from '../../hooks/useAccount';
 import {formatAmount} from '../../utils/price';
-import MutationDialog from '../moderation/MutationDialog';
 import DeletionConsequences from './DeletionConsequences';
 
 function describeDeletion({refundPence, forfeitPence}) {

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {ListRow} from '../../components';
+import {ListRow, MutationDialog} from '../../components';
 import {useDownloadExport} from '../../hooks/useAccount';
-import MutationDialog from '../moderation/MutationDialog';
 
 export default function DownloadDataRow() {
   const downloadExport = useDownloadExport();

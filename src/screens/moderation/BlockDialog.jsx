@@ -1,5 +1,5 @@
+import {MutationDialog} from '../../components';
 import {useBlockMatch} from '../../hooks/useReports';
-import MutationDialog from './MutationDialog';
 
 export default function BlockDialog({
   isVisible,

@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {RowGroup, Section, ToggleRow} from '../../components';
+import {MutationDialog, RowGroup, Section, ToggleRow} from '../../components';
 import {useUpdateMember} from '../../hooks/useMembers';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {showErrorToast, showSuccessToast} from '../../utils/toast';
-import MutationDialog from './MutationDialog';
 
 const ROLE_DIALOGS = {
   staff: {

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Chip, ListRow} from '../../components';
-import ChipRow from './ChipRow';
+import {Avatar, Chip, ChipRow, ListRow} from '../../components';
 import {getMemberName} from './reportLabels';
 
 function getStatusChips(member) {

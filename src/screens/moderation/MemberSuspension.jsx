@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {ListRow, RowGroup} from '../../components';
+import {ListRow, MutationDialog, RowGroup} from '../../components';
 import {useReinstateMember, useSuspendMember} from '../../hooks/useMembers';
-import MutationDialog from './MutationDialog';
 import SuspendDialog from './SuspendDialog';
 
 export default function MemberSuspension({member}) {

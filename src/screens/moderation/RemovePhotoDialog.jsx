@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import MutationDialog from './MutationDialog';
+import {MutationDialog} from '../../components';
 import PhotoGrid from './PhotoGrid';
 
 export default function RemovePhotoDialog({photos, ...dialogProps}) {

@@ -1,7 +1,13 @@
 import {useState} from 'react';
-import {BottomSheet, Button, Footer, ListRow, RowGroup} from '../../components';
+import {
+  BottomSheet,
+  Button,
+  Footer,
+  ListRow,
+  MutationDialog,
+  RowGroup,
+} from '../../components';
 import {useResolveReport} from '../../hooks/useReports';
-import MutationDialog from './MutationDialog';
 import RemovePhotoDialog from './RemovePhotoDialog';
 import SuspendDialog from './SuspendDialog';
 

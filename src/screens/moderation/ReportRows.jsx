@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Chip, IconDisc, ListRow} from '../../components';
+import {Avatar, Chip, ChipRow, IconDisc, ListRow} from '../../components';
 import {formatDateTime} from '../../utils/dateTime';
-import ChipRow from './ChipRow';
 import {
   getMemberName,
   REPORT_REASONS,

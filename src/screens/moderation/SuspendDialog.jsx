@@ -1,5 +1,5 @@
+import {MutationDialog} from '../../components';
 import {formatCount} from '../../utils/text';
-import MutationDialog from './MutationDialog';
 
 function describeSuspension({isDeleted, upcomingTicketCount}) {
   if (isDeleted) {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {spacing} from '../theme';
 
 export default function ChipRow({children}) {
   return <View style={styles.row}>{children}</View>;
