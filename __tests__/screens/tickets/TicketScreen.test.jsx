@@ -1,4 +1,5 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import TicketScreen from '../../../src/screens/tickets/TicketScreen';
 import {
@@ -76,6 +77,16 @@ test('shows the badge number after check-in', async () => {
   await renderTicket(buildBooking({status: 'checked_in', badgeNumber: 7}));
 
   expect(screen.getByLabelText('Badge 7')).toBeVisible();
+});
+
+test('Add to calendar opens the calendar file', async () => {
+  const url = 'https://api.wellmet.example/calendar/booking-1.ics';
+  fakeApi.mockRoute('POST /bookings/booking-1/calendar-link', {url});
+  await renderTicket();
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(url));
 });
 
 test('Cancel states the refund before it sends a request', async () => {

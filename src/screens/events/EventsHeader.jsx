@@ -13,8 +13,9 @@ import {
   updateEventFilters,
 } from '../../store/eventFiltersSlice';
 import {sizes} from '../../theme';
+import NotificationBell from '../notifications/NotificationBell';
 
-const MAX_CITY_LENGTH = 60;
+const MAX_CITY_LENGTH = 100;
 
 export default function EventsHeader() {
   const navigation = useNavigation();
@@ -35,7 +36,8 @@ export default function EventsHeader() {
           />
         </PressableScale>
       }
-      center={<Logo />}>
+      center={<Logo />}
+      right={<NotificationBell />}>
       <SearchPill
         label="Search by city"
         placeholder="Search by city"

@@ -14,6 +14,7 @@ import {getServerTime} from '../../services/serverClock';
 import {spacing} from '../../theme';
 import {toOptions} from '../../utils/labels';
 import {getListItems} from '../../utils/pagination';
+import NotificationBell from '../notifications/NotificationBell';
 import PicksCard from './PicksCard';
 import TicketRow from './TicketRow';
 import {getPastRows, getUpcomingRows} from './ticketRows';
@@ -61,7 +62,14 @@ export default function MyTicketsScreen({navigation}) {
       : getPastRows(bookings, nowMs);
 
   return (
-    <Screen header={<PatternHeader isLarge title="My tickets" />}>
+    <Screen
+      header={
+        <PatternHeader
+          isLarge
+          title="My tickets"
+          right={<NotificationBell />}
+        />
+      }>
       <PagedList
         query={bookingsQuery}
         items={rows}

@@ -1,10 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components';
+import {useAddToCalendar} from '../../hooks/useAddToCalendar';
 import {useHasPassed} from '../../hooks/useCountdown';
 import {spacing} from '../../theme';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {showErrorToast} from '../../utils/toast';
 import CancelTicketButton from './CancelTicketButton';
 import {useArePicksOpen} from './useArePicksOpen';
+
+function AddToCalendarButton({bookingId}) {
+  const {mutate, isPending} = useAddToCalendar();
+  return (
+    <Button
+      variant="onNavy"
+      icon="calendar-outline"
+      label="Add to calendar"
+      isLoading={isPending}
+      onPress={() =>
+        mutate(bookingId, {
+          onError: error => showErrorToast(getErrorMessage(error)),
+        })
+      }
+      style={styles.rowButton}
+    />
+  );
+}
 
 export default function TicketActions({booking}) {
   const navigation = useNavigation();
@@ -44,12 +65,15 @@ export default function TicketActions({booking}) {
           onPress={() => openEventScreen('Feedback')}
         />
       )}
-      <Button
-        variant="onNavy"
-        icon="information-circle-outline"
-        label="Event details"
-        onPress={() => openEventScreen('EventDetail')}
-      />
+      <View style={styles.row}>
+        {isUnused && <AddToCalendarButton bookingId={booking.id} />}
+        <Button
+          variant="onNavy"
+          label="Event details"
+          onPress={() => openEventScreen('EventDetail')}
+          style={styles.rowButton}
+        />
+      </View>
       {isUnused && <CancelTicketButton booking={booking} />}
     </View>
   );
@@ -57,4 +81,6 @@ export default function TicketActions({booking}) {
 
 const styles = StyleSheet.create({
   actions: {gap: spacing.sm, marginTop: spacing.xs},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  rowButton: {flexGrow: 1},
 });

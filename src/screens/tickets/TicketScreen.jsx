@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {useBooking} from '../../hooks/useBookings';
 import {getRemainingMs} from '../../hooks/useCountdown';
+import {useNotificationPermissionRequest} from '../../hooks/useNotificationPermission';
 import {spacing} from '../../theme';
 import {getBookingRouteName, getBookingState} from '../../utils/bookingState';
 import {HOUR_MS, SECOND_MS} from '../../utils/duration';
@@ -44,6 +45,7 @@ export default function TicketScreen({route, navigation}) {
     Boolean(booking) && getBookingRouteName(booking) === 'Checkout';
   // A saved hold may have been paid since, so only a fresh response redirects.
   const shouldOpenCheckout = isUnpaid && bookingQuery.isFetchedAfterMount;
+  useNotificationPermissionRequest(booking?.status === 'paid');
 
   useEffect(() => {
     if (shouldOpenCheckout) {
