@@ -13,7 +13,7 @@ test('acceptance check 1: a profile with a birth date 17 years ago is refused', 
 
   await app.pressButton('Save and see events');
 
-  await expect(page.getByText('18+ only').last()).toBeInViewport();
+  await expect(page.getByText('18+ only')).toBeInViewport();
   await expect(app.getTab('Events')).toBeHidden();
 });
 

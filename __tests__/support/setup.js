@@ -30,12 +30,19 @@ configure({asyncUtilTimeout: 10_000});
 // React Query notifies components from a timer, outside the test's own act() calls.
 notifyManager.setNotifyFunction(notify => act(notify));
 
+// These components update on their own timers, which a test cannot wrap in act().
+const TIMER_UPDATE_WARNING =
+  /^An update to (VirtualizedList|Animated\(\w+\)|Countdown) inside a test/;
+
 // `screen` is this placeholder object until a test renders.
 const emptyScreen = screen;
 let consoleMessages = [];
 
 function recordConsoleMessage(...parts) {
-  consoleMessages.push(format(...parts));
+  const message = format(...parts);
+  if (!TIMER_UPDATE_WARNING.test(message)) {
+    consoleMessages.push(message);
+  }
 }
 
 function isTreeMounted() {

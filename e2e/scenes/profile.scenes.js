@@ -58,9 +58,9 @@ scene('edit longest text', async ({app, page, capture}) => {
   await openEditProfile(app, {
     firstName: 'Wilhelmina-Alexandrina Margery',
     city: 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch',
-    bio: 'Always up for a walk and a pie.'.repeat(10).slice(0, 300),
+    bio: 'Always up for a walk and a pie. '.repeat(10).slice(0, 300),
   });
-  await capture(page.getByText('Only your matches see this.'));
+  await capture(page.getByText('Other guests see this only'));
 });
 
 scene('edit photo', async ({app, page, capture}) => {

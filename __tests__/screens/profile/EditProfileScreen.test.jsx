@@ -72,7 +72,7 @@ test("shows the server's field error", async () => {
 
   await pressButton('Save changes');
 
-  expect((await screen.findAllByText('18+ only'))[0]).toBeVisible();
+  expect(await screen.findByText('18+ only')).toBeVisible();
 });
 
 test('keeps a change that could not be saved offline', async () => {

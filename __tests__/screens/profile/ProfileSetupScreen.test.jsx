@@ -78,7 +78,7 @@ test('names each missing field of an empty form', async () => {
     'Enter your home city',
     'We need your agreement to find your matches',
   ]) {
-    expect(screen.getAllByText(expectedMessage)[0]).toBeVisible();
+    expect(screen.getByText(expectedMessage)).toBeVisible();
   }
 });
 

@@ -4,18 +4,18 @@ import {
   AppText,
   Button,
   Countdown,
-  ErrorText,
   IconDisc,
   PatternHeader,
 } from '../../components';
+import {useHasPassed} from '../../hooks/useCountdown';
 import {useRequestSignInCode, useSignIn} from '../../hooks/useSession';
 import {getServerTime} from '../../services/serverClock';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {formatTimer, SECOND_MS} from '../../utils/duration';
 import {showSuccessToast} from '../../utils/toast';
 import CodeInput, {CODE_LENGTH} from './CodeInput';
 import SignInLayout from './SignInLayout';
-import {useSignInMessage} from './useSignInMessage';
+import SignInStatus from './SignInStatus';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
@@ -26,7 +26,13 @@ function getNextResendTime() {
 function CodeHero({email}) {
   return (
     <View style={styles.hero}>
-      <IconDisc icon="mail-unread" tone="accent" isSolid size={72} />
+      <IconDisc
+        icon="mail-unread"
+        tone="accent"
+        isSolid
+        size={72}
+        style={styles.icon}
+      />
       <AppText
         role="heading"
         variant="display"
@@ -50,7 +56,7 @@ export default function VerifyCodeScreen({route}) {
   const [resendTime, setResendTime] = useState(getNextResendTime);
   const signIn = useSignIn();
   const codeRequest = useRequestSignInCode();
-  const errorMessage = useSignInMessage(signIn.error ?? codeRequest.error);
+  const canResend = useHasPassed(resendTime);
 
   function changeCode(newCode) {
     if (signIn.isPending || newCode === code) {
@@ -83,37 +89,41 @@ export default function VerifyCodeScreen({route}) {
         onChange={changeCode}
         hasError={signIn.error?.code === 'invalid_code'}
       />
-      {errorMessage ? (
-        <ErrorText message={errorMessage} />
-      ) : (
+      <SignInStatus error={signIn.error ?? codeRequest.error}>
         <AppText variant="caption" color="textSecondary" align="center">
           Your code works for 10 minutes.
         </AppText>
-      )}
+      </SignInStatus>
       <Button
         label="Sign in"
         isDisabled={code.length < CODE_LENGTH}
         isLoading={signIn.isPending}
         onPress={() => signIn.mutate({email, code})}
       />
-      <Countdown until={resendTime} format={formatTimer}>
-        {(timeLeft, remainingMs) => (
+      <View style={styles.resend}>
+        {canResend ? (
           <Button
-            label={
-              remainingMs > 0 ? `Resend code in ${timeLeft}` : 'Resend code'
-            }
+            label="Resend code"
             variant="text"
             size="small"
-            isDisabled={remainingMs > 0}
             isLoading={codeRequest.isPending}
             onPress={resendCode}
           />
+        ) : (
+          <Countdown
+            until={resendTime}
+            format={remainingMs => `Resend code in ${formatTimer(remainingMs)}`}
+            color="textSecondary"
+            align="center"
+          />
         )}
-      </Countdown>
+      </View>
     </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', gap: spacing.md, maxWidth: '100%'},
+  hero: {alignSelf: 'stretch', gap: spacing.md},
+  icon: {alignSelf: 'center'},
+  resend: {justifyContent: 'center', minHeight: sizes.touchTarget},
 });

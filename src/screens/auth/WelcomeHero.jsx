@@ -1,8 +1,8 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText, CoverArtwork, Logo} from '../../components';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {colors, radii, shadows, spacing} from '../../theme';
 
-const COMPACT_WINDOW_HEIGHT = 720;
 const CARD_BORDER_WIDTH = 3;
 
 function ArtworkCard({type, width, style}) {
@@ -17,7 +17,7 @@ function ArtworkCard({type, width, style}) {
 
 export default function WelcomeHero() {
   // On a short phone the hero shrinks, so that the form needs no scrolling.
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactScreen();
   const cardWidth = isCompact ? 100 : 136;
 
   return (

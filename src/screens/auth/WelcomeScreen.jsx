@@ -1,10 +1,10 @@
 import {Formik} from 'formik';
 import {StyleSheet} from 'react-native';
 import {object, string} from 'yup';
-import {AppText, Button, ErrorText, FormField} from '../../components';
+import {AppText, Button, FormField} from '../../components';
 import {useRequestSignInCode} from '../../hooks/useSession';
 import SignInLayout from './SignInLayout';
-import {useSignInMessage} from './useSignInMessage';
+import SignInStatus from './SignInStatus';
 import WelcomeHero from './WelcomeHero';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address like maya@example.com';
@@ -31,7 +31,6 @@ function LegalLink({onPress, children}) {
 
 export default function WelcomeScreen({navigation}) {
   const codeRequest = useRequestSignInCode();
-  const errorMessage = useSignInMessage(codeRequest.error);
 
   async function requestCode(values, {setFieldError}) {
     const email = values.email.trim();
@@ -69,7 +68,7 @@ export default function WelcomeScreen({navigation}) {
             enterKeyHint="send"
             onSubmitEditing={isSubmitting ? undefined : submitForm}
           />
-          <ErrorText message={errorMessage} />
+          <SignInStatus error={codeRequest.error} />
           <Button
             label="Send me a code"
             isLoading={isSubmitting}

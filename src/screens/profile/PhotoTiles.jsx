@@ -7,7 +7,7 @@ export function PhotoTile({uri, label, onPress}) {
     <PressableScale label={label} onPress={onPress} style={styles.tile}>
       <Image source={{uri}} style={styles.layer} />
       <IconDisc
-        icon="pencil"
+        icon="ellipsis-horizontal"
         tone="surface"
         size={24}
         style={styles.editIcon}

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, FieldFrame, NoticeCard} from '../../components';
-import {useAdapters} from '../../context/AdaptersContext';
+import {FieldFrame, PhotoUploadRecovery} from '../../components';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {spacing} from '../../theme';
 import PhotoActionsSheet from './PhotoActionsSheet';
@@ -10,7 +9,6 @@ import {MAX_PHOTO_COUNT} from './profileSchema';
 
 /** `value` is a list of `{id, uri}`, main photo first. */
 export default function PhotosField({value: photos, onChange, error}) {
-  const {systemSettings} = useAdapters();
   const [selectedPhoto, setSelectedPhoto] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const upload = usePhotoUpload('profile', photo =>
@@ -50,27 +48,7 @@ export default function PhotosField({value: photos, onChange, error}) {
           ))}
         </View>
       </FieldFrame>
-      {upload.canRetry && (
-        <Button
-          label="Try that photo again"
-          icon="refresh"
-          variant="secondary"
-          size="small"
-          onPress={upload.retryUpload}
-        />
-      )}
-      {upload.isPermissionDenied && (
-        <NoticeCard
-          icon="images"
-          title="Allow photos in Settings"
-          message="Wellmet only sees the photos that you choose.">
-          <Button
-            label="Open Settings"
-            size="small"
-            onPress={systemSettings.openAppSettings}
-          />
-        </NoticeCard>
-      )}
+      <PhotoUploadRecovery upload={upload} />
       {selectedPhoto && (
         <PhotoActionsSheet
           isVisible={isSheetVisible}

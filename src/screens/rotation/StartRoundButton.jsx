@@ -8,10 +8,7 @@ export default function StartRoundButton({progress}) {
 
   function confirmStart() {
     setIsConfirming(false);
-    // The dialog stays pressable while it fades out.
-    if (isConfirming) {
-      startNextRound();
-    }
+    startNextRound();
   }
 
   return (

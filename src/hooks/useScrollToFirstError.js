@@ -1,0 +1,35 @@
+import {useFormikContext} from 'formik';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {spacing} from '../theme';
+
+/**
+ * Scroll to the first invalid field after a refused submission.
+ *
+ * @returns {(name: string) => import('react').RefCallback} creates the ref of the View around a field
+ */
+export function useScrollToFirstError(scrollViewRef) {
+  const {errors, isSubmitting, submitCount} = useFormikContext();
+  const fieldViews = useRef(new Map());
+
+  const scrollToFirstError = useEffectEvent(() => {
+    const scrollView = scrollViewRef.current;
+    const invalidName = [...fieldViews.current.keys()].find(
+      name => errors[name],
+    );
+    fieldViews.current
+      .get(invalidName)
+      ?.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
+        scrollView.scrollTo({y: Math.max(0, top - spacing.lg)}),
+      );
+  });
+
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) {
+      scrollToFirstError();
+    }
+  }, [isSubmitting, submitCount]);
+
+  return name => view => {
+    fieldViews.current.set(name, view);
+  };
+}
