@@ -1,4 +1,5 @@
 import FeedbackScreen from '../../screens/feedback/FeedbackScreen';
+import FeedbackSummaryScreen from '../../screens/feedback/FeedbackSummaryScreen';
 import EventBookingsScreen from '../../screens/host/EventBookingsScreen';
 import FailedRefundsScreen from '../../screens/host/FailedRefundsScreen';
 import StaffEventGroupScreen from '../../screens/host/StaffEventGroupScreen';
@@ -13,4 +14,5 @@ export const hostRoutes = [
   {name: 'EventDashboard', component: EventDashboardScreen, access: 'staff'},
   {name: 'EventBookings', component: EventBookingsScreen, access: 'staff'},
   {name: 'FailedRefunds', component: FailedRefundsScreen, access: 'staff'},
+  {name: 'FeedbackSummary', component: FeedbackSummaryScreen, access: 'staff'},
 ];
