@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FieldFrame, PhotoUploadRecovery} from '../../components';
+import {FieldFrame} from '../../components';
+import PhotoUploadRecovery from '../../components/PhotoUploadRecovery';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {spacing} from '../../theme';
 import PhotoActionsSheet from './PhotoActionsSheet';
