@@ -31,6 +31,8 @@ from wellmet.notifications.models import (
 from wellmet.notifications.payloads import NotificationPayload, build_deduplication_key
 from wellmet.users.models import User
 
+_OUTBOX_COLUMNS = ("due_at", "locked_until", "attempt_count")
+
 
 def _build_record_statement() -> Insert:
     now = bindparam("now", type_=DateTime(timezone=True))
@@ -70,7 +72,7 @@ def _build_record_statement() -> Insert:
             index_elements=["deduplication_key", "user_id"],
             set_={
                 name: new_rows.excluded[name]
-                for name in ("id", "payload", "created_at", "read_at", "due_at", "locked_until")
+                for name in ("id", "payload", "created_at", "read_at", *_OUTBOX_COLUMNS)
             },
             where=Notification.sender_id.is_not(None) & Notification.read_at.is_not(None),
         )
