@@ -30,17 +30,17 @@ def play_round(context, factory, create_client, clock, mailer):
         mailer.messages.clear()
         event = await factory.create_ended_event()
 
-        async def check_in(first_name, gender):
+        async def create_attendee_client(first_name, gender, badge_number):
             email = f"{first_name.lower()}@example.com"
-            return await create_client(
-                await factory.create_checked_in_attendee(
-                    event=event, first_name=first_name, gender=gender, email=email
-                )
+            user = await factory.create_attendee(first_name=first_name, gender=gender, email=email)
+            await factory.create_checked_in_booking(
+                event=event, user=user, badge_number=badge_number
             )
+            return await create_client(user)
 
-        amara = await check_in("Amara", Gender.WOMAN)
-        ben = await check_in("Ben", Gender.MAN)
-        callum = await check_in("Callum", Gender.MAN)
+        amara = await create_attendee_client("Amara", Gender.WOMAN, badge_number=1)
+        ben = await create_attendee_client("Ben", Gender.MAN, badge_number=2)
+        callum = await create_attendee_client("Callum", Gender.MAN, badge_number=3)
         staff = await create_client(await factory.create_staff(email="staff@example.com"))
         transcripts = [Transcript(context, viewer) for viewer in (amara, staff)]
 

@@ -1,6 +1,6 @@
 import {FormikProvider, useFormik} from 'formik';
 import {useEffect} from 'react';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import {
   AppText,
   Button,
@@ -9,19 +9,13 @@ import {
   RadioRow,
   RowGroup,
 } from '../../components';
-import {countCodePoints} from '../../utils/text';
+import {createTextSchema} from '../../utils/validation';
 import {REPORT_REASONS} from './reportLabels';
 
 const MAX_NOTE_LENGTH = 1000;
 const EMPTY_DRAFT = {reason: null, note: ''};
 
-const reportSchema = object({
-  note: string().test(
-    'length',
-    `Use up to ${MAX_NOTE_LENGTH} characters`,
-    (note = '') => countCodePoints(note.trim()) <= MAX_NOTE_LENGTH,
-  ),
-});
+const reportSchema = object({note: createTextSchema(MAX_NOTE_LENGTH)});
 
 function ReasonField({value, onChange}) {
   return (
