@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.notifications import list_notification_kinds
 from tests.support.payments import fetch_booking, fetch_seats_left, hold_seat
-from wellmet.bookings import seats
+from wellmet.bookings import allocation
 from wellmet.bookings.jobs import release_expired_holds
 from wellmet.events.models import EventStatus, PairingFormat
 from wellmet.users.models import Gender
@@ -150,7 +150,7 @@ async def test_hold_gets_another_code_when_its_code_is_taken(client, factory, mo
     event = await factory.create_event()
     other_booking = await factory.create_paid_booking(event=event)
     codes = iter([other_booking.code, "ACDEFGHJ"])
-    monkeypatch.setattr(seats, "generate_booking_code", lambda: next(codes))
+    monkeypatch.setattr(allocation, "generate_booking_code", lambda: next(codes))
 
     assert (await hold_seat(client, event))["code"] == "ACDEFGHJ"
 

@@ -55,6 +55,12 @@ async def lock_user_events(session: AsyncSession, *, user_id: UUID) -> None:
         .order_by(Event.id)
         .with_for_update(key_share=True)
     )
+    # A confirmation locks a hold and then refers to its user, so holds also precede the user.
+    await session.execute(
+        select(Booking.id)
+        .where(Booking.user_id == user_id, Booking.status == BookingStatus.HELD)
+        .with_for_update(key_share=True)
+    )
 
 
 async def _end_holds_and_waitlist_entries(

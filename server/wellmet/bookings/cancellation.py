@@ -16,7 +16,7 @@ from wellmet.bookings.models import (
     CancellationReason,
     WaitlistEntry,
 )
-from wellmet.bookings.seats import offer_free_seats
+from wellmet.bookings.offers import offer_free_seats
 from wellmet.bookings.service import lock_booking
 from wellmet.events.models import Event
 from wellmet.notifications.payloads import TicketRefundedPayload

@@ -1,4 +1,4 @@
-"""What a charge does to its booking. Callers hold the lock on the event."""
+"""What a charge does to its booking."""
 
 from datetime import datetime
 
@@ -14,7 +14,7 @@ from wellmet.adapters.payment_gateway import (
 from wellmet.bookings.cancellation import end_bookings, end_expired_holds, end_ticket
 from wellmet.bookings.eligibility import is_eligible, lock_active_user
 from wellmet.bookings.models import Booking, BookingStatus, CancellationReason
-from wellmet.bookings.seats import delete_waitlist_entries
+from wellmet.bookings.offers import delete_waitlist_entries
 from wellmet.bookings.service import (
     LockedPayment,
     find_active_booking,

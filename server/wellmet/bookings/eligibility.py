@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings import errors
@@ -13,6 +13,8 @@ from wellmet.events.models import Event, PairingFormat
 from wellmet.events.records import EventRecord
 from wellmet.events.sale_rules import Participation, Viewer, ViewerAction, get_viewer_action
 from wellmet.users.models import Gender, User
+
+IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deleted_at.is_(None))
 
 _BUY_ACTIONS = (ViewerAction.BUY, ViewerAction.BUY_EARLY_ACCESS)
 _ERROR_BY_ACTION: dict[ViewerAction, type[DomainError]] = {
@@ -75,9 +77,7 @@ def validate_rotation_side(
 async def lock_active_user(session: AsyncSession, user_id: UUID) -> User | None:
     """Return the user unless suspended or deleted, and keep them so until the transaction ends."""
     users = await session.scalars(
-        select(User)
-        .where(User.id == user_id, User.suspended_at.is_(None), User.deleted_at.is_(None))
-        .with_for_update(read=True)
+        select(User).where(User.id == user_id, IS_ACTIVE_USER).with_for_update(read=True)
     )
     return users.one_or_none()
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.cancellation import end_bookings
 from wellmet.bookings.models import Booking, BookingStatus, CancellationReason, WaitlistEntry
-from wellmet.bookings.seats import delete_waitlist_entries, offer_free_seats
+from wellmet.bookings.offers import delete_waitlist_entries, offer_free_seats
 from wellmet.events.models import Event
 from wellmet.users.age import calculate_age
 from wellmet.users.models import User

@@ -3,7 +3,7 @@ from sqlalchemy import bindparam, select
 from wellmet.bookings.cancellation import end_expired_holds
 from wellmet.bookings.eligibility import is_eligible
 from wellmet.bookings.models import Booking, BookingStatus, WaitlistEntry
-from wellmet.bookings.seats import offer_free_seats
+from wellmet.bookings.offers import offer_free_seats
 from wellmet.core.context import AppContext
 from wellmet.core.jobs import Job
 from wellmet.events.models import Event, EventStatus

@@ -4,6 +4,7 @@ from wellmet.bookings.models import CANCELLATION_CUTOFF, Booking, BookingStatus
 from wellmet.bookings.schemas import BookingResponse
 from wellmet.core.settings import Settings
 from wellmet.events.models import PICK_WINDOW, Event
+from wellmet.events.records import EventRecord
 from wellmet.events.responses import build_event_summary
 from wellmet.payments.models import PaymentStatus, RefundStatus
 
@@ -11,7 +12,7 @@ from wellmet.payments.models import PaymentStatus, RefundStatus
 def build_booking_response(
     settings: Settings,
     booking: Booking,
-    event: Event,
+    event: Event | EventRecord,
     payment_status: PaymentStatus | None = None,
     refund_status: RefundStatus | None = None,
 ) -> BookingResponse:

@@ -1,4 +1,8 @@
-"""Locking a booking, and the changes of status that free no seat."""
+"""Locking a booking, and the changes of status that free no seat.
+
+Locks are taken in the order event, booking, payment, refund. Opening a checkout and paying for a
+live hold change no seat, so they start at the booking and buyers do not queue for the event.
+"""
 
 from datetime import datetime
 from typing import NamedTuple
@@ -7,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wellmet.adapters.payment_gateway import PaidCheckout
 from wellmet.bookings.models import Booking, BookingStatus
 from wellmet.core.errors import NotFoundError
 from wellmet.events.models import Event
@@ -17,39 +22,62 @@ from wellmet.payments.models import Payment, Refund, RefundStatus
 
 
 class LockedPayment(NamedTuple):
-    """A payment and its booking, read under the lock on their event."""
-
     event: Event
     booking: Booking
     payment: Payment
 
 
-# The booking is locked too, because starting a checkout changes it without the event's lock.
-_SELECT_BOOKING_AND_PAYMENT = (
+_LOCK_PAYMENT = (
     select(Booking, Payment)
     .join(Payment)
     .where(Payment.id == bindparam("payment_id"))
-    .with_for_update(key_share=True, of=Booking)
+    .with_for_update(key_share=True)
+)
+_LOCK_LIVE_HOLD_PAYMENT = (
+    select(Event, Booking, Payment)
+    .join_from(Event, Booking)
+    .join(Payment)
+    .where(
+        Payment.payment_ref == bindparam("payment_ref"),
+        Payment.amount_pence == bindparam("amount_pence"),
+        Payment.currency == bindparam("currency"),
+        Booking.status == BookingStatus.HELD,
+        Booking.hold_expires_at > bindparam("now"),
+    )
+    .with_for_update(key_share=True, of=[Booking, Payment])
 )
 
 
 async def lock_booking(
     session: AsyncSession, booking_id: UUID, *conditions: ColumnElement[bool]
 ) -> tuple[Event, Booking]:
-    """Lock the booking's event, and return both as they are under that lock."""
+    """Lock the booking's event and then the booking, and return both."""
     event_id = await session.scalar(
         select(Booking.event_id).where(Booking.id == booking_id, *conditions)
     )
     if event_id is None:
         raise NotFoundError(f"no booking has booking_id={booking_id}")
     event = await lock_event(session, event_id)
-    return event, await session.get_one(Booking, booking_id, populate_existing=True)
+    booking = await session.get_one(
+        Booking, booking_id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    return event, booking
 
 
 async def lock_payment(session: AsyncSession, unlocked_payment: Payment) -> LockedPayment:
+    """Lock the payment's event, then its booking and the payment itself."""
     event = await lock_event(session, unlocked_payment.event_id)
-    rows = await session.execute(_SELECT_BOOKING_AND_PAYMENT, {"payment_id": unlocked_payment.id})
+    rows = await session.execute(_LOCK_PAYMENT, {"payment_id": unlocked_payment.id})
     return LockedPayment(event, *rows.one())
+
+
+async def lock_live_hold_payment(
+    session: AsyncSession, checkout: PaidCheckout, *, now: datetime
+) -> LockedPayment | None:
+    """Lock the payment, but not its event, if checkout pays the exact price of a live hold."""
+    rows = await session.execute(_LOCK_LIVE_HOLD_PAYMENT, {**vars(checkout), "now": now})
+    row = rows.one_or_none()
+    return None if row is None else LockedPayment._make(row)
 
 
 async def find_active_booking(

@@ -1,4 +1,4 @@
-"""Joining, leaving and listing waitlists. seats.offer_free_seats turns entries into offers."""
+"""Joining, leaving and listing waitlists. offers.offer_free_seats turns entries into offers."""
 
 from datetime import datetime
 from uuid import UUID
@@ -17,8 +17,8 @@ from wellmet.bookings.eligibility import (
 )
 from wellmet.bookings.errors import AlreadyBookedError
 from wellmet.bookings.models import RotationSide, WaitlistEntry
+from wellmet.bookings.offers import delete_waitlist_entries
 from wellmet.bookings.schemas import WaitlistEntryResponse
-from wellmet.bookings.seats import delete_waitlist_entries
 from wellmet.bookings.service import find_active_booking, is_expired_hold
 from wellmet.core.context import AppContext
 from wellmet.core.errors import NotFoundError

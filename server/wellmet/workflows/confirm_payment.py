@@ -17,7 +17,7 @@ from wellmet.adapters.payment_gateway import (
 from wellmet.bookings.charges import apply_charge_update, settle_charge
 from wellmet.bookings.checkout import abandon_checkout
 from wellmet.bookings.models import CancellationReason
-from wellmet.bookings.service import lock_payment
+from wellmet.bookings.service import lock_live_hold_payment, lock_payment
 from wellmet.core.context import AppContext
 from wellmet.payments.attempts import has_expected_amount, record_checkout_expiry
 from wellmet.payments.models import Payment, PaymentStatus
@@ -43,7 +43,6 @@ async def _settle_payment(context: AppContext, payment: Payment, checkout: PaidC
     async with context.database.begin_transaction() as session:
         locked = await lock_payment(session, payment)
         await settle_charge(session, locked, checkout, now=context.clock.get_time())
-    logger.info("charge_settled", payment_id=str(payment.id), outcome=locked.payment.outcome)
 
 
 async def apply_checkout(context: AppContext, checkout: Checkout) -> None:
@@ -57,6 +56,12 @@ async def apply_checkout(context: AppContext, checkout: Checkout) -> None:
 
 
 async def _apply_confirmation(context: AppContext, checkout: PaidCheckout) -> None:
+    now = context.clock.get_time()
+    async with context.database.begin_transaction() as session:
+        if locked := await lock_live_hold_payment(session, checkout, now=now):
+            await settle_charge(session, locked, checkout, now=now)
+            return
+
     payment = await _find_payment(context, _SELECT_BY_PAYMENT_REF, checkout.payment_ref)
     if payment is None:
         return

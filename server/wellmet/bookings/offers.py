@@ -1,22 +1,15 @@
-"""Seat allocation, with or without quotas. Callers hold the lock on the event."""
+"""Offering free seats to the waitlist. Callers hold the lock on the event."""
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.codes import generate_booking_code
-from wellmet.bookings.eligibility import get_rotation_side, is_eligible
+from wellmet.bookings.allocation import SeatApplicant, allocate_seats
+from wellmet.bookings.eligibility import IS_ACTIVE_USER, is_eligible
 from wellmet.bookings.models import (
-    HOLD_DURATION,
-    OFFER_DURATION,
-    Booking,
-    BookingStatus,
-    RotationSide,
     WaitlistEntry,
 )
 from wellmet.events.models import Event
@@ -25,56 +18,12 @@ from wellmet.notifications.payloads import WaitlistOfferPayload
 from wellmet.notifications.service import record_notifications
 from wellmet.users.models import Gender, User
 
-
-class SeatApplicant(NamedTuple):
-    user_id: UUID
-    gender: Gender | None
-    chosen_side: RotationSide | None
-
-
-_INSERT_BOOKINGS = insert(Booking).on_conflict_do_nothing().returning(Booking)
-
 _SELECT_WAITLIST = (
     select(User, WaitlistEntry.rotation_side)
     .join_from(WaitlistEntry, User)
-    .where(
-        WaitlistEntry.event_id == bindparam("event_id"),
-        User.suspended_at.is_(None),
-        User.deleted_at.is_(None),
-    )
+    .where(WaitlistEntry.event_id == bindparam("event_id"), IS_ACTIVE_USER)
     .order_by(WaitlistEntry.sequence)
 )
-
-
-async def insert_holds(
-    session: AsyncSession,
-    event: Event,
-    applicants: Sequence[SeatApplicant],
-    *,
-    is_offer: bool,
-    now: datetime,
-) -> Sequence[Booking]:
-    """Hold a seat for each applicant, at the event's current price.
-
-    An applicant is skipped if they have an active booking, or if their random code is taken.
-    """
-    expires_at = min(now + OFFER_DURATION, event.starts_at) if is_offer else now + HOLD_DURATION
-    rows = [
-        {
-            "event_id": event.id,
-            "user_id": applicant.user_id,
-            "code": generate_booking_code(),
-            "status": BookingStatus.HELD,
-            "is_offer": is_offer,
-            "hold_expires_at": expires_at,
-            "amount_pence": event.price_pence,
-            "quota_gender": applicant.gender,
-            "rotation_side": get_rotation_side(event, applicant.gender, applicant.chosen_side),
-            "created_at": now,
-        }
-        for applicant in applicants
-    ]
-    return (await session.scalars(_INSERT_BOOKINGS, rows)).all()
 
 
 async def _select_offer_recipients(
@@ -111,7 +60,8 @@ async def offer_free_seats(session: AsyncSession, event: Event, *, now: datetime
     if not recipients:
         return
 
-    offers = await insert_holds(session, event, recipients, is_offer=True, now=now)
+    connection = await session.connection()
+    offers = await allocate_seats(connection, event, recipients, is_offer=True, now=now)
     await session.refresh(event)
     await delete_waitlist_entries(
         session, event_id=event.id, user_ids=[offer.user_id for offer in offers]
