@@ -92,6 +92,14 @@ async def test_changes_are_refused_after_staff_close(client, staff_client, event
     assert response.json()["code"] == "picks_closed"
 
 
+async def test_closed_round_lists_no_picks(client, other_client, staff_client, event):
+    await submit_picks(client, event, other_client.user)
+
+    await close_round(staff_client, event)
+
+    assert (await get_picks(client, event))["userIds"] == []
+
+
 async def test_rejoining_restores_the_submission(client, other_client, event):
     expected_picks = (await submit_picks(client, event, other_client.user)).json()
     await set_opt_out(client, event)

@@ -9,7 +9,7 @@ from wellmet.events.models import PICK_WINDOW, Event
 from wellmet.events.responses import build_event_summary
 from wellmet.matching.models import PickSubmission
 from wellmet.matching.picks import list_picked_user_ids
-from wellmet.matching.round_state import get_round_state
+from wellmet.matching.round_state import MatchingRoundState, get_round_state
 from wellmet.matching.schemas import MatchingRoundResponse, PicksResponse, RoundSchedule
 from wellmet.matching.totals import get_round_totals
 
@@ -26,10 +26,14 @@ def _build_schedule(context: AppContext, event: Event) -> RoundSchedule:
 async def build_picks_response(
     session: AsyncSession, context: AppContext, *, event: Event, user_id: UUID
 ) -> PicksResponse:
-    user_ids = await list_picked_user_ids(session, event_id=event.id, user_id=user_id)
+    schedule = _build_schedule(context, event)
+    user_ids = []
+    # After closing, a pick that disappeared would tell an account deletion from a block.
+    if schedule.state is MatchingRoundState.OPEN:
+        user_ids = await list_picked_user_ids(session, event_id=event.id, user_id=user_id)
     submission = await session.get(PickSubmission, (event.id, user_id))
     return PicksResponse(
-        **dict(_build_schedule(context, event)),
+        **dict(schedule),
         user_ids=user_ids,
         submitted_at=submission.submitted_at if submission else None,
         is_opted_out=submission.is_opted_out if submission else False,

@@ -38,7 +38,7 @@ class RoundSchedule(ApiModel):
 class PicksResponse(RoundSchedule):
     """The caller's own part in a matching round."""
 
-    user_ids: list[UUID]
+    user_ids: list[UUID] = Field(description="Empty unless the round is open")
     submitted_at: datetime | None
     is_opted_out: bool
 

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Footer} from '../../components';
+import {Button, Footer, MutationDialog} from '../../components';
 import {useCloseMatchingRound} from '../../hooks/useMatchingRound';
 import {spacing} from '../../theme';
 import {formatCount} from '../../utils/text';
-import MutationDialog from '../moderation/MutationDialog';
 import UnsentScansWarning from './UnsentScansWarning';
 
 function getConfirmationMessage({checkedInCount, submittedCount}) {

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {IconButton} from '../../components';
+import {IconButton, MutationDialog} from '../../components';
 import {useUpdateOptOut} from '../../hooks/usePicks';
-import MutationDialog from '../moderation/MutationDialog';
 
 export default function OptOutButton({eventId}) {
   const [isConfirming, setIsConfirming] = useState(false);
