@@ -16,6 +16,7 @@ from wellmet.core.settings import Settings
 from wellmet.jobs import JOBS
 from wellmet.notifications.sockets import add_notification_handlers
 from wellmet.realtime.hub import RealtimeHub
+from wellmet.rotations.sockets import add_rotation_handlers
 
 
 def create_app(settings: Settings, adapters: Adapters) -> ASGIApp:
@@ -23,6 +24,7 @@ def create_app(settings: Settings, adapters: Adapters) -> ASGIApp:
     hub = RealtimeHub(context)
     add_chat_handlers(hub, context)
     add_notification_handlers(hub, context)
+    add_rotation_handlers(hub)
 
     @asynccontextmanager
     async def lifespan(api: FastAPI) -> AsyncIterator[None]:

@@ -5,6 +5,8 @@ from dev.seed.bookings import create_bookings
 from dev.seed.events import create_events
 from dev.seed.feedback import create_feedback
 from dev.seed.matching import create_picks_and_matches
+from dev.seed.moderation import create_reports
+from dev.seed.notifications import create_notifications
 from dev.seed.people import create_people
 from wellmet.core.context import AppContext
 
@@ -16,3 +18,5 @@ async def seed_database(context: AppContext) -> None:
     await create_bookings(factory, events=events, people=people)
     await create_picks_and_matches(factory, events=events, people=people)
     await create_feedback(factory, events=events, people=people)
+    await create_reports(factory, events=events, people=people)
+    await create_notifications(factory, events=events, people=people)
