@@ -78,7 +78,7 @@ export default function ManageSection({event}) {
         icon="eye-off-outline"
         title="Return to draft?"
         message="Nobody can see or book this event until you publish it again."
-        confirmLabel="Return to draft"
+        confirmLabel="Unpublish"
         successMessage="Returned to draft"
         {...getOverlayProps('unpublish')}
       />
