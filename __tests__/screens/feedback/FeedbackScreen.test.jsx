@@ -35,6 +35,7 @@ defineQueryStateTests({
   response: buildFeedback(),
   expectedText: 'How was your night?',
   render: renderFeedback,
+  isRefreshable: false,
 });
 
 test('sends the rating and the comment', async () => {

@@ -19,6 +19,7 @@ const summary = {
   distribution: buildDistribution([2, 1, 0, 0, 0]),
 };
 const matchingRound = {
+  event: buildEvent({status: 'completed'}),
   state: 'closed',
   checkedInCount: 8,
   submittedCount: 7,

@@ -1,6 +1,6 @@
+import {MutationDialog} from '../../components';
 import {useRefundBooking} from '../../hooks/useHosting';
 import {formatExactAmount} from '../../utils/price';
-import MutationDialog from '../moderation/MutationDialog';
 import {getAttendeeName} from './hostLabels';
 
 function getDialogText(booking) {

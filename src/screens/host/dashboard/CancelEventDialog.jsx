@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   ErrorText,
+  MutationDialog,
   Spinner,
   StatFigure,
 } from '../../../components';
@@ -12,7 +13,6 @@ import {
 } from '../../../hooks/useHosting';
 import {getErrorMessage} from '../../../utils/errorMessages';
 import {formatAmount} from '../../../utils/price';
-import MutationDialog from '../../moderation/MutationDialog';
 
 function RefundPreview({query}) {
   if (query.isError && !query.isFetching) {

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {ListRow, RowGroup, Section} from '../../../components';
+import {ListRow, MutationDialog, RowGroup, Section} from '../../../components';
 import {useCancelEvent, useUnpublishEvent} from '../../../hooks/useHosting';
-import MutationDialog from '../../moderation/MutationDialog';
 import CancelEventDialog from './CancelEventDialog';
 import DuplicateEventSheet from './DuplicateEventSheet';
 

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Chip,
+  ChipRow,
   EventCover,
   RowGroup,
   StatFigure,
@@ -53,7 +54,7 @@ export default function OverviewCard({event}) {
             </AppText>
             <AppText color="textSecondary">{`${event.venueName}, ${event.city}`}</AppText>
           </View>
-          <View style={styles.chips}>
+          <ChipRow>
             <Chip
               icon="pricetag-outline"
               label={formatPrice(event.pricePence, event.currency)}
@@ -64,7 +65,7 @@ export default function OverviewCard({event}) {
             />
             <Chip icon="people-outline" label={formatAgeBand(event)} />
             {nextSale && <Chip icon="flash" tone="accent" label={nextSale} />}
-          </View>
+          </ChipRow>
         </View>
       </View>
       {['published', 'completed'].includes(event.status) && (
@@ -89,7 +90,6 @@ export default function OverviewCard({event}) {
 const styles = StyleSheet.create({
   cover: {height: 112, padding: spacing.md},
   block: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   figures: {flexDirection: 'row'},
   wideFigure: {flex: 1.3},
 });
