@@ -111,7 +111,6 @@ function buildReleaseBundle(platform) {
     '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${process.cwd()}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
   return bundlePath;
@@ -120,7 +119,9 @@ function buildReleaseBundle(platform) {
 function checkReleaseBundle(platform) {
   const bundlePath = buildReleaseBundle(platform);
   const bundle = fs.readFileSync(bundlePath);
-  const modulePaths = readJson(`${bundlePath}.map`).sources;
+  const modulePaths = readJson(`${bundlePath}.map`).sources.map(source =>
+    path.relative('.', source),
+  );
 
   // FORBIDDEN_MODULE_PATTERN only matches paths relative to the project.
   assert(modulePaths.includes('index.js'), `${bundlePath}.map lacks index.js`);

@@ -25,7 +25,6 @@ export function buildRoster(items = [buildRosterEntry()], overrides = {}) {
     eventTitle: 'Twelve Dates, One Night',
     timeZone: 'Europe/London',
     checkInOpensAt: getInstantInHours(-12),
-    endsAt: getInstantInHours(3),
     pickDeadline: getInstantInHours(27),
     isClosed: false,
     items,

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {Image} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {fetchRoster} from '../services/checkInsApi';
 import {checkInTicket, getRosterKey, undoCheckIn} from '../store/checkInThunks';
@@ -10,6 +11,8 @@ import {applyUnsentScans} from '../utils/roster';
 // Polling shows check-ins from other phones. A larger roster is polled less often.
 const MIN_POLL_INTERVAL_MS = 5000;
 const POLL_INTERVAL_PER_ENTRY_MS = 20;
+// Bounds the download for a very large event. Other attendees show an initial offline.
+const MAX_PREFETCHED_THUMBNAILS = 300;
 
 function getPollInterval(query) {
   const entryCount = query.state.data?.items.length ?? 0;
@@ -41,6 +44,27 @@ export function useRoster(eventId) {
     [savedEntries, unsentScans],
   );
   return {rosterQuery, entries};
+}
+
+/** Loads the thumbnails of `entries` into the image cache, for results shown offline. */
+export function useThumbnailPrefetch(entries) {
+  const [requestedUrls] = useState(() => new Set());
+
+  useEffect(() => {
+    async function prefetchThumbnail({thumbnailUrl}) {
+      if (!thumbnailUrl || requestedUrls.has(thumbnailUrl)) {
+        return;
+      }
+      requestedUrls.add(thumbnailUrl);
+      try {
+        await Image.prefetch(thumbnailUrl);
+      } catch {
+        // The next change to the roster retries it.
+        requestedUrls.delete(thumbnailUrl);
+      }
+    }
+    entries.slice(0, MAX_PREFETCHED_THUMBNAILS).forEach(prefetchThumbnail);
+  }, [entries, requestedUrls]);
 }
 
 /** The mutation takes a normalised booking code. A refusal is data, not an error. */

@@ -46,15 +46,15 @@ function useScanQueueSender() {
 }
 
 /**
- * Removes a saved roster at its pick deadline, even offline. Another phone can
- * close the round from the event's end, and the server then returns no entries.
+ * Refreshes a saved roster from its event day on. That also empties it when another
+ * phone closes the matching round. At the pick deadline it is removed, even offline.
  */
-function useSavedRosterCleanup() {
+function useSavedRosterRefresh() {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    function cleanUpRosters() {
+    function refreshRosters() {
       const savedRosters = queryClient
         .getQueriesData({queryKey: ['roster']})
         .filter(([, roster]) => roster);
@@ -62,18 +62,21 @@ function useSavedRosterCleanup() {
         if (getRemainingMs(roster.pickDeadline) === 0) {
           queryClient.removeQueries({queryKey});
           dispatch(rosterExpired(roster.eventId));
-        } else if (!roster.isClosed && getRemainingMs(roster.endsAt) === 0) {
+        } else if (
+          !roster.isClosed &&
+          getRemainingMs(roster.checkInOpensAt) === 0
+        ) {
           queryClient.prefetchQuery(getRosterQueryOptions(roster.eventId));
         }
       }
     }
-    cleanUpRosters();
-    const cleanupTimer = setInterval(cleanUpRosters, MINUTE_MS);
-    return () => clearInterval(cleanupTimer);
+    refreshRosters();
+    const refreshTimer = setInterval(refreshRosters, MINUTE_MS);
+    return () => clearInterval(refreshTimer);
   }, [dispatch, queryClient]);
 }
 
 export function useCheckInSync() {
   useScanQueueSender();
-  useSavedRosterCleanup();
+  useSavedRosterRefresh();
 }

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {useCheckInSync} from '../../../src/hooks/useCheckInSync';
 import CheckInScreen from '../../../src/screens/checkIn/CheckInScreen';
 import {selectUnsentScanCount} from '../../../src/store/scanQueueSlice';
@@ -46,6 +47,14 @@ test('admits an attendee from the saved roster while offline', async () => {
   expect(await screen.findByText('Checked in')).toBeVisible();
   expect(screen.getByText('1 of 1 checked in')).toBeVisible();
   expect(screen.getByText('1 waiting to send')).toBeVisible();
+});
+
+test('prefetches thumbnails when the roster loads', async () => {
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+
+  await renderCheckIn();
+
+  expect(Image.prefetch.mock.calls).toEqual([[CHECKED_IN_ENTRY.thumbnailUrl]]);
 });
 
 test('does not queue a code that is not in the saved roster', async () => {

@@ -33,8 +33,10 @@ async function startSession(rosterOverrides) {
   return () => queryClient.getQueryData(ROSTER_KEY);
 }
 
-test('keeps the roster of an event in progress without a request', async () => {
-  const getSavedRoster = await startSession({});
+test('does not refresh a roster before its event day', async () => {
+  const getSavedRoster = await startSession({
+    checkInOpensAt: getInstantInHours(5),
+  });
 
   expect(getSavedRoster().items).toHaveLength(1);
   expect(fakeApi.getRequests(ROSTER_ROUTE)).toEqual([]);
@@ -53,7 +55,7 @@ test('removes a roster after the pick deadline while offline', async () => {
 test('removes the entries of a round that another phone closed', async () => {
   fakeApi.mockRoute(ROSTER_ROUTE, buildRoster([], {isClosed: true}));
 
-  const getSavedRoster = await startSession({endsAt: getInstantInHours(-1)});
+  const getSavedRoster = await startSession();
 
   await waitFor(() => expect(getSavedRoster().items).toEqual([]));
 });

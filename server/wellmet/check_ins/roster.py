@@ -53,7 +53,6 @@ async def build_roster(context: AppContext, event_id: UUID) -> Roster:
         event_title=event.title,
         time_zone=event.time_zone,
         check_in_opens_at=opens_at,
-        ends_at=event.ends_at,
         pick_deadline=event.ends_at + PICK_WINDOW,
         is_closed=is_check_in_closed(event),
         items=sorted(

@@ -42,7 +42,6 @@ class Roster(ApiModel):
     event_title: str
     time_zone: str
     check_in_opens_at: datetime
-    ends_at: datetime
     pick_deadline: datetime = Field(description="When a phone deletes its copy at the latest")
     is_closed: bool = Field(description="Whether the event is not published. items is then empty.")
     items: list[RosterEntry]

@@ -11,6 +11,7 @@ from wellmet.check_ins.rules import has_badges, validate_check_in_time, validate
 from wellmet.check_ins.schemas import RosterEntry, Scan
 from wellmet.core.context import AppContext
 from wellmet.events.service import lock_event
+from wellmet.notifications.service import repeat_post_event_fan_outs
 from wellmet.users.models import User
 
 
@@ -32,6 +33,8 @@ async def record_check_in(context: AppContext, *, event_id: UUID, scan: Scan) ->
             )
             if has_badges(event) and booking.badge_number is None:
                 await reserve_badge_numbers(session, event_id)
+            if now >= event.ends_at:
+                await repeat_post_event_fan_outs(session, event_id=event_id)
         return await fetch_roster_entry(session, context, event=event, booking_id=booking.id)
 
 

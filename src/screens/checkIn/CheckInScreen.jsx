@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, PatternHeader, Screen, ScrollContent} from '../../components';
-import {useCheckIn, useRoster} from '../../hooks/useCheckIn';
+import {
+  useCheckIn,
+  useRoster,
+  useThumbnailPrefetch,
+} from '../../hooks/useCheckIn';
 import {colors, radii, spacing} from '../../theme';
 import {countCheckedIn, normalizeBookingCode} from '../../utils/roster';
 import CheckInClosedState from './CheckInClosedState';
@@ -20,6 +24,7 @@ export default function CheckInScreen({route, navigation}) {
   const checkIn = useCheckIn(eventId, {onResult: announceResult});
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const [typedCode, setTypedCode] = useState('');
+  useThumbnailPrefetch(entries);
 
   const roster = rosterQuery.data;
   const outcome = checkIn.data?.outcome;

@@ -1,24 +1,20 @@
 import {memo} from 'react';
-import {Avatar, Button, Card, ListRow} from '../../components';
+import {Avatar, Button, Card, Chip, ListRow} from '../../components';
 import {formatTime} from '../../utils/dateTime';
 import {formatBookingCode} from '../../utils/text';
 
-function describeArrival({checkedInAt, unsentScanKey}, timeZone) {
-  const arrival = `Arrived ${formatTime(checkedInAt, timeZone)}`;
-  return unsentScanKey ? `${arrival} · waiting to send` : arrival;
-}
-
 function RosterRow({entry, timeZone, isPending, onCheckIn, onUndo}) {
   const {firstName, age, badgeNumber, checkedInAt} = entry;
-  const code = formatBookingCode(entry.code);
 
   return (
     <Card isPadded={false}>
       <ListRow
         title={`${firstName}, ${age}`}
         subtitle={[
-          badgeNumber ? `Badge ${badgeNumber} · ${code}` : code,
-          checkedInAt && describeArrival(entry, timeZone),
+          badgeNumber && `Badge ${badgeNumber}`,
+          checkedInAt
+            ? `Arrived ${formatTime(checkedInAt, timeZone)}`
+            : formatBookingCode(entry.code),
         ]}
         leading={<Avatar uri={entry.thumbnailUrl} name={firstName} size={48} />}
         trailing={
@@ -39,8 +35,11 @@ function RosterRow({entry, timeZone, isPending, onCheckIn, onUndo}) {
               onPress={() => onCheckIn(entry.code)}
             />
           )
-        }
-      />
+        }>
+        {entry.unsentScanKey && (
+          <Chip icon="time-outline" tone="accent" label="Not sent" />
+        )}
+      </ListRow>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {AppText, Avatar, IconDisc, Spinner} from '../../components';
 import {
   interpolateProgress,
@@ -11,9 +11,13 @@ import {formatBookingCode} from '../../utils/text';
 import {describeOutcome} from './scanOutcomes';
 
 const PHOTO_SIZE = 72;
+// On a narrower phone the large title would wrap beside a badge number.
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 function ResultFrame({tone, title, lines, leading, trailing}) {
   const progress = useTransitionValue(true, {isAnimatedOnMount: true});
+  const {width} = useWindowDimensions();
+  const isTitleLarge = tone === 'success' && width >= MIN_WIDTH_FOR_LARGE_TITLE;
 
   return (
     <Animated.View
@@ -29,7 +33,7 @@ function ResultFrame({tone, title, lines, leading, trailing}) {
       {leading}
       <View style={styles.text}>
         <AppText
-          variant={tone === 'success' ? 'title' : 'heading'}
+          variant={isTitleLarge ? 'title' : 'heading'}
           color={tones[tone].content}
           maxFontSizeMultiplier={1.4}>
           {title}
@@ -61,6 +65,19 @@ function BadgeNumber({number, tone}) {
       </AppText>
     </View>
   );
+}
+
+function describeEntry(
+  {firstName, age, code, checkedInAt},
+  isRepeat,
+  timeZone,
+) {
+  return [
+    `${firstName}, ${age}`,
+    isRepeat && checkedInAt
+      ? `Arrived at ${formatTime(checkedInAt, timeZone)}`
+      : formatBookingCode(code),
+  ];
 }
 
 /** Shows the latest scan. `outcome` is undefined before the first one. */
@@ -103,13 +120,7 @@ export default function ScanResultCard({isPending, outcome, entry, roster}) {
     <ResultFrame
       tone={tone}
       title={title}
-      lines={[
-        entry &&
-          `${entry.firstName}, ${entry.age} · ${formatBookingCode(entry.code)}`,
-        isRepeat &&
-          entry?.checkedInAt &&
-          `Arrived at ${formatTime(entry.checkedInAt, roster?.timeZone)}`,
-      ]}
+      lines={entry ? describeEntry(entry, isRepeat, roster?.timeZone) : []}
       leading={
         <Avatar
           uri={entry?.thumbnailUrl}

@@ -4,6 +4,8 @@ import {colors, radii, spacing} from '../../theme';
 
 const MAX_FRAME_SIZE = 240;
 const FRAME_HEIGHT_RATIO = 0.32;
+// A shorter phone needs the hint's space for the status chips.
+const MIN_HEIGHT_FOR_HINT = 640;
 
 export default function Viewfinder() {
   const {height} = useWindowDimensions();
@@ -14,12 +16,14 @@ export default function Viewfinder() {
       <View style={styles.margin} />
       <View style={[styles.frame, {width: frameSize, height: frameSize}]} />
       <View style={styles.margin}>
-        <AppText
-          color="onPrimary"
-          maxFontSizeMultiplier={1.4}
-          style={styles.hint}>
-          Point the camera at a ticket
-        </AppText>
+        {height >= MIN_HEIGHT_FOR_HINT && (
+          <AppText
+            color="onPrimary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.hint}>
+            Point the camera at a ticket
+          </AppText>
+        )}
       </View>
     </View>
   );
