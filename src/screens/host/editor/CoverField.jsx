@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {ErrorText, EventCover, PhotoUploadRecovery} from '../../../components';
+import {ErrorText, EventCover} from '../../../components';
+import PhotoUploadRecovery from '../../../components/PhotoUploadRecovery';
 import {usePhotoUpload} from '../../../hooks/usePhotoUpload';
 import {radii, spacing} from '../../../theme';
 import ChipButton from '../ChipButton';
