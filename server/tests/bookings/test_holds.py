@@ -1,11 +1,13 @@
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import func
 
 from tests.support.notifications import list_notification_kinds
 from tests.support.payments import fetch_booking, fetch_seats_left, hold_seat
 from wellmet.bookings import allocation
 from wellmet.bookings.jobs import release_expired_holds
+from wellmet.core.database import POOL_SIZE
 from wellmet.events.models import EventStatus, PairingFormat
 from wellmet.users.models import Gender
 
@@ -182,3 +184,12 @@ async def test_non_binary_user_must_choose_a_side(create_client, factory):
 
     assert response.status_code == 422
     assert response.json()["fields"] == {"rotationSide": "required"}
+
+
+async def test_hold_leaves_no_pooled_connection_in_autocommit_mode(client, event, database):
+    await hold_seat(client, event)
+
+    for _ in range(POOL_SIZE):
+        async with database.begin_transaction() as session:
+            transaction_ids = {await session.scalar(func.txid_current()) for _ in range(2)}
+        assert len(transaction_ids) == 1

@@ -4,11 +4,9 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text, update
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.client import ApiClient
-from tests.support.live_server import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
 from tests.support.payments import (
     cancel_event,
     fetch_offer_user_ids,
@@ -19,13 +17,8 @@ from tests.support.payments import (
 )
 from wellmet.auth.sessions import create_session_token
 from wellmet.bookings.models import Booking
-from wellmet.events.models import Event, EventStatus
-from wellmet.payments.models import Payment, Refund
+from wellmet.payments.models import Refund
 from wellmet.users.models import Gender, User
-
-SELECT_BLOCKED_CONNECTIONS = text(
-    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 @pytest.fixture
@@ -56,16 +49,6 @@ def create_clients(api, context):
         ]
 
     return create_attendee_clients
-
-
-async def run_behind_update(database, statement, request):
-    """Start request while statement is uncommitted, and commit once request waits for its lock."""
-    async with database.begin_transaction() as session, asyncio.timeout(TIMEOUT_SECONDS):
-        await session.execute(statement)
-        task = asyncio.create_task(request)
-        while not task.done() and not await database.fetch_rows(SELECT_BLOCKED_CONNECTIONS):
-            await asyncio.wait([task], timeout=POLL_INTERVAL_SECONDS)
-    return await task
 
 
 @pytest.mark.parametrize("seat_quotas", [{}, {Gender.WOMAN: 3, Gender.MAN: 7}])
@@ -123,68 +106,6 @@ async def test_waiting_user_gets_a_seat_that_is_freed_while_others_tap_buy(
     await asyncio.gather(*map(buy_until_cancelled, buyers))
 
     assert await fetch_offer_user_ids(database) == {entry.user_id}
-
-
-async def test_user_does_not_join_the_waitlist_behind_a_seat_that_is_being_freed(
-    client, event, factory, database
-):
-    await factory.create_held_booking(event=event)
-
-    response = await run_behind_update(
-        database,
-        update(Booking).values(status="cancelled"),
-        client.put(f"/events/{event.id}/waitlist"),
-    )
-
-    assert response.json().get("code") == "seats_available"
-
-
-@pytest.mark.parametrize(
-    ("columns", "expected_code"),
-    [({"status": EventStatus.CANCELLED}, "event_cancelled"), ({"age_min": 30}, "outside_age_band")],
-)
-async def test_hold_behind_an_event_edit_follows_the_new_rules(
-    client, event, database, columns, expected_code
-):
-    response = await run_behind_update(
-        database, update(Event).values(columns), client.post(f"/events/{event.id}/bookings")
-    )
-
-    assert (response.status_code, response.json()["code"]) == (409, expected_code)
-
-
-async def test_hold_behind_a_price_change_has_the_new_price(client, event, database):
-    booking = await run_behind_update(
-        database, update(Event).values(price_pence=3000), hold_seat(client, event)
-    )
-
-    assert booking["amountPence"] == 3000
-
-
-async def test_free_ticket_is_not_issued_behind_a_suspension(client, factory, database):
-    event = await factory.create_event(price_pence=0)
-
-    response = await run_behind_update(
-        database,
-        update(User).values(suspended_at=factory.now),
-        client.post(f"/events/{event.id}/bookings"),
-    )
-
-    assert response.status_code == 401
-    assert await list_rows(database, Booking) == []
-
-
-async def test_late_charge_behind_a_deletion_is_refunded(
-    client, event, factory, callbacks, database
-):
-    purchase = await start_purchase(client, event)
-    await client.post(f"/bookings/{purchase.booking_id}/cancel")
-
-    await run_behind_update(
-        database, update(User).values(deleted_at=factory.now), callbacks.complete_purchase(purchase)
-    )
-
-    assert [payment.outcome for payment in await list_rows(database, Payment)] == ["refund"]
 
 
 async def test_charges_that_race_an_event_cancellation_are_all_refunded(

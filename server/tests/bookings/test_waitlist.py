@@ -1,6 +1,8 @@
 import pytest
 
-from tests.support.payments import hold_seat
+from tests.support.payments import hold_seat, list_rows
+from wellmet.bookings.jobs import purge_ended_waitlists
+from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import EventStatus, PairingFormat
 from wellmet.users.models import Gender
 
@@ -107,3 +109,14 @@ async def test_user_whose_hold_has_run_out_can_join_before_the_job_runs(
     clock.advance_time(minutes=10)
 
     assert (await join_waitlist(client, event))["position"] == 1
+
+
+async def test_waitlist_is_purged_once_its_event_has_ended(event, factory, clock, context):
+    await factory.create_waitlist_entry(event=event)
+    clock.set_time(event.ends_at)
+    kept_entry = await factory.create_waitlist_entry(event=await factory.create_event())
+
+    await purge_ended_waitlists(context)
+
+    entries = await list_rows(context.database, WaitlistEntry)
+    assert [entry.id for entry in entries] == [kept_entry.id]

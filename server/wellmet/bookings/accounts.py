@@ -15,6 +15,7 @@ from wellmet.bookings.models import (
     CancellationReason,
     WaitlistEntry,
 )
+from wellmet.bookings.service import lock_holds
 from wellmet.events.models import Event
 from wellmet.payments.attempts import forfeit_ticket_charge
 
@@ -56,11 +57,7 @@ async def lock_user_events(session: AsyncSession, *, user_id: UUID) -> None:
         .with_for_update(key_share=True)
     )
     # A confirmation locks a hold and then refers to its user, so holds also precede the user.
-    await session.execute(
-        select(Booking.id)
-        .where(Booking.user_id == user_id, Booking.status == BookingStatus.HELD)
-        .with_for_update(key_share=True)
-    )
+    await lock_holds(session, Booking.user_id == user_id)
 
 
 async def _end_holds_and_waitlist_entries(

@@ -5,7 +5,20 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Executable, Text, Uuid, bindparam, column, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    FromClause,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    column,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -41,16 +54,24 @@ class SeatApplicant(NamedTuple):
     chosen_side: RotationSide | None
 
 
+def has_seat_for(event: FromClause, gender: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
+    """Return the SQL form of count_seats_left(event, gender) > 0."""
+    quota = event.c.seat_quotas[gender].as_integer()
+    gender_count = event.c.gender_booking_counts[gender].as_integer()
+    return and_(
+        event.c.active_booking_count < event.c.capacity,
+        func.coalesce(gender_count, 0) < func.coalesce(quota, event.c.capacity),
+    )
+
+
 def _build_allocation_statement() -> Executable:
+    unchanged_terms = [
+        getattr(Event, name).is_not_distinct_from(bindparam(f"expected_{name}"))
+        for name in SALE_TERMS
+    ]
     event = (
         select(Event)
-        .where(
-            Event.id == bindparam("target_event_id"),
-            *(
-                getattr(Event, name).is_not_distinct_from(bindparam(f"expected_{name}"))
-                for name in SALE_TERMS
-            ),
-        )
+        .where(Event.id == bindparam("target_event_id"), *unchanged_terms)
         .with_for_update(key_share=True)
         .cte("locked_event")
     )
@@ -64,8 +85,6 @@ def _build_allocation_statement() -> Executable:
         )
         .render_derived(with_types=True)
     )
-    quota = event.c.seat_quotas[applicant.c.gender].as_integer()
-    gender_count = event.c.gender_booking_counts[applicant.c.gender].as_integer()
     values = {
         "event_id": event.c.id,
         "user_id": applicant.c.user_id,
@@ -81,8 +100,8 @@ def _build_allocation_statement() -> Executable:
     new_bookings = (
         select(*values.values())
         .join_from(applicant, User, User.id == applicant.c.user_id)
-        .join(event, func.coalesce(gender_count, 0) < func.coalesce(quota, event.c.capacity))
-        .where(event.c.active_booking_count < event.c.capacity, IS_ACTIVE_USER)
+        .join(event, has_seat_for(event, applicant.c.gender))
+        .where(IS_ACTIVE_USER)
         .with_for_update(read=True, of=User)
     )
     return (

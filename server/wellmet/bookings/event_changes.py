@@ -9,9 +9,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wellmet.bookings.cancellation import end_bookings
 from wellmet.bookings.models import Booking, BookingStatus, CancellationReason, WaitlistEntry
 from wellmet.bookings.offers import delete_waitlist_entries, offer_free_seats
+from wellmet.bookings.service import lock_holds
 from wellmet.events.models import Event
+from wellmet.events.service import lock_event
 from wellmet.users.age import calculate_age
 from wellmet.users.models import User
+
+
+async def lock_event_and_holds(session: AsyncSession, event_id: UUID) -> Event:
+    """Lock the event for an edit or cancellation, during which no ticket may be issued."""
+    event = await lock_event(session, event_id)
+    await lock_holds(session, Booking.event_id == event_id)
+    return event
 
 
 async def _list_users_outside_age_band(session: AsyncSession, event: Event) -> list[UUID]:

@@ -1,5 +1,6 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 
+from wellmet.bookings.allocation import has_seat_for
 from wellmet.bookings.cancellation import end_expired_holds
 from wellmet.bookings.eligibility import is_eligible
 from wellmet.bookings.models import Booking, BookingStatus, WaitlistEntry
@@ -7,7 +8,6 @@ from wellmet.bookings.offers import offer_free_seats
 from wellmet.core.context import AppContext
 from wellmet.core.jobs import Job
 from wellmet.events.models import Event, EventStatus
-from wellmet.events.sale_rules import count_seats_left
 from wellmet.events.service import lock_event
 from wellmet.users.models import User
 
@@ -16,14 +16,14 @@ _SELECT_EVENTS_WITH_EXPIRED_HOLDS = (
     .where(Booking.status == BookingStatus.HELD, Booking.hold_expires_at <= bindparam("now"))
     .distinct()
 )
-_SELECT_USERS_WAITING_AT_UNFILLED_EVENTS = (
+_SELECT_USERS_WAITING_FOR_FREE_SEATS = (
     select(Event, User)
     .join_from(Event, WaitlistEntry)
     .join(User, User.id == WaitlistEntry.user_id)
     .where(
         Event.status == EventStatus.PUBLISHED,
         Event.starts_at > bindparam("now"),
-        Event.active_booking_count < Event.capacity,
+        has_seat_for(Event.__table__, User.gender),
     )
 )
 
@@ -44,18 +44,24 @@ async def offer_seats_to_newly_eligible_users(context: AppContext) -> None:
     """
     now = context.clock.get_time()
     async with context.database.open_read_session() as session:
-        rows = await session.execute(_SELECT_USERS_WAITING_AT_UNFILLED_EVENTS, {"now": now})
-        event_ids = {
-            event.id
-            for event, user in rows
-            if count_seats_left(event, user.gender) > 0 and is_eligible(event, user, now=now)
-        }
+        rows = await session.execute(_SELECT_USERS_WAITING_FOR_FREE_SEATS, {"now": now})
+        event_ids = {event.id for event, user in rows if is_eligible(event, user, now=now)}
     for event_id in event_ids:
         async with context.database.begin_transaction() as session:
             await offer_free_seats(session, await lock_event(session, event_id), now=now)
 
 
+async def purge_ended_waitlists(context: AppContext) -> None:
+    async with context.database.begin_transaction() as session:
+        await session.execute(
+            delete(WaitlistEntry).where(
+                WaitlistEntry.event_id == Event.id, Event.ends_at <= context.clock.get_time()
+            )
+        )
+
+
 JOBS = [
     Job(release_expired_holds, interval_seconds=5),
     Job(offer_seats_to_newly_eligible_users, interval_seconds=30),
+    Job(purge_ended_waitlists, interval_seconds=3600),
 ]

@@ -44,7 +44,7 @@ _LOCK_LIVE_HOLD_PAYMENT = (
         Booking.status == BookingStatus.HELD,
         Booking.hold_expires_at > bindparam("now"),
     )
-    .with_for_update(key_share=True, of=[Booking, Payment])
+    .with_for_update(key_share=True, of=[Booking, Payment], skip_locked=True)
 )
 
 
@@ -64,6 +64,15 @@ async def lock_booking(
     return event, booking
 
 
+async def lock_holds(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Keep the holds and offers that match condition from becoming tickets in the meantime."""
+    await session.execute(
+        select(Booking.id)
+        .where(condition, Booking.status == BookingStatus.HELD)
+        .with_for_update(key_share=True)
+    )
+
+
 async def lock_payment(session: AsyncSession, unlocked_payment: Payment) -> LockedPayment:
     """Lock the payment's event, then its booking and the payment itself."""
     event = await lock_event(session, unlocked_payment.event_id)
@@ -74,7 +83,10 @@ async def lock_payment(session: AsyncSession, unlocked_payment: Payment) -> Lock
 async def lock_live_hold_payment(
     session: AsyncSession, checkout: PaidCheckout, *, now: datetime
 ) -> LockedPayment | None:
-    """Lock the payment, but not its event, if checkout pays the exact price of a live hold."""
+    """Lock the payment, but not its event, if checkout pays the exact price of a live hold.
+
+    Return None otherwise, and while another transaction has the hold locked.
+    """
     rows = await session.execute(_LOCK_LIVE_HOLD_PAYMENT, {**vars(checkout), "now": now})
     row = rows.one_or_none()
     return None if row is None else LockedPayment._make(row)
