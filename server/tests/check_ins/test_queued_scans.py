@@ -1,5 +1,7 @@
 import asyncio
 
+from dev.jobs import run_all_jobs
+from tests.support.notifications import list_notification_kinds
 from wellmet.bookings.models import BookingStatus
 
 
@@ -9,6 +11,20 @@ async def test_scan_sent_on_the_next_day_keeps_its_scan_time(booking, clock, sca
     response = await scan_ticket(booking, scannedAt="2027-02-01T19:05:00Z")
 
     assert response.json()["checkedInAt"] == "2027-02-01T19:05:00Z"
+
+
+async def test_scan_sent_after_picks_open_still_notifies_the_attendee(
+    factory, event, clock, context, scan_ticket
+):
+    user = await factory.create_attendee()
+    booking = await factory.create_paid_booking(event=event, user=user)
+    clock.set_time(event.ends_at)
+    await run_all_jobs(context)
+
+    await scan_ticket(booking, scannedAt="2027-02-01T19:05:00Z")
+    await run_all_jobs(context)
+
+    assert await list_notification_kinds(context.database, user) == ["picks_open"]
 
 
 async def test_scan_made_before_the_event_day_is_refused(booking, scan_ticket):
