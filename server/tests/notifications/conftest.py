@@ -1,11 +1,9 @@
-from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 
 from tests.fakes.push_sender import FakePushSender
 from wellmet.notifications.jobs import JOBS
-from wellmet.notifications.payloads import NewMessagePayload, RoundResultPayload
+from wellmet.notifications.payloads import RoundResultPayload
 
 
 @pytest.fixture
@@ -35,14 +33,8 @@ async def event(factory):
 
 
 @pytest.fixture
-async def message_payload(factory):
-    sender = await factory.create_attendee(first_name="Idris")
-    return NewMessagePayload(
-        match_id=uuid4(),
-        sender_id=sender.id,
-        sender_first_name=sender.first_name,
-        chat_expires_at=factory.now + timedelta(days=7),
-    )
+def message_payload(factory, event):
+    return factory.build_sample_payload("new_message", event)
 
 
 @pytest.fixture

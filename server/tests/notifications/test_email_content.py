@@ -1,10 +1,7 @@
-from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from datetime import UTC, datetime
 
 import pytest
 from icalendar import Calendar
-
-from wellmet.notifications.payloads import EventPayload, parse_payload
 
 MARKUP_TITLE = "<b>Tom & Jerry</b>"
 
@@ -14,25 +11,8 @@ def send_notification(run_jobs, factory, mailer, user):
     """Record a notification of any kind about an event, and return the e-mails that it causes."""
 
     async def record_and_send(kind, event, **overrides):
-        fields = EventPayload.from_event(event).model_dump(by_alias=False) | {
-            "booking_id": uuid4(),
-            "payment_id": uuid4(),
-            "photo_id": uuid4(),
-            "report_id": uuid4(),
-            "amount_pence": 1550,
-            "refund_pence": 1550,
-            "currency": "GBP",
-            "is_duplicate": False,
-            "is_early_access": False,
-            "has_time_changed": True,
-            "has_venue_changed": False,
-            "match_count": 2,
-            "expires_at": factory.now + timedelta(hours=2),
-            "pick_deadline": factory.now + timedelta(hours=24),
-        }
-        await factory.record_notification(
-            user=user, payload=parse_payload(kind, fields | overrides)
-        )
+        payload = factory.build_sample_payload(kind, event, **overrides)
+        await factory.record_notification(user=user, payload=payload)
         await run_jobs()
         return mailer.messages
 
@@ -47,13 +27,13 @@ def get_body(message, subtype):
     ("kind", "overrides", "expected_text"),
     [
         ("ticket_confirmed", {}, "Show its QR code at the door"),
-        ("ticket_refunded", {}, "£15.50 is on its way back"),
+        ("ticket_refunded", {"amount_pence": 1550}, "£15.50 is on its way back"),
         ("ticket_refunded", {"amount_pence": 0}, "Ticket cancelled"),
         ("charge_refunded", {}, "after your seat had been released"),
         ("charge_refunded", {"is_duplicate": True}, "Your ticket is safe"),
         ("waitlist_offer", {}, "Book by 2:00 pm on Monday 1 February"),
         ("event_changed", {"has_venue_changed": True}, "has a new time and venue"),
-        ("event_cancelled", {}, "£15.50 is on its way back"),
+        ("event_cancelled", {"refund_pence": 2200}, "£22 is on its way back"),
         ("picks_open", {}, "Picks close at 12:00 pm on Tuesday 2 February"),
         ("round_result", {}, "You have 2 new matches"),
         ("round_result", {"match_count": 0}, "No matches this time"),
