@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.fakes.push_sender import FakePushSender

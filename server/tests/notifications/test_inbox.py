@@ -1,10 +1,9 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
 from tests.support.notifications import list_notification_kinds
-from wellmet.notifications import timed
+from wellmet.notifications import local_schedule
 from wellmet.notifications.payloads import WaitlistOfferPayload
 
 ALL_ON = {"reminders": True, "matches": True, "feedback": True, "releases": True}
@@ -97,7 +96,7 @@ async def test_schedule_omits_a_kind_whose_toggle_is_off(client, factory, event)
 
 
 async def test_full_schedule_keeps_the_soonest_entries(client, factory, event, monkeypatch):
-    monkeypatch.setattr(timed, "MAX_SCHEDULED_COUNT", 2)
+    monkeypatch.setattr(local_schedule, "MAX_SCHEDULED_COUNT", 2)
     later_event = await factory.create_event(starts_at=event.starts_at + timedelta(days=7))
     await factory.create_paid_booking(event=later_event, user=client.user)
     await factory.create_paid_booking(event=event, user=client.user)

@@ -3,16 +3,24 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_, update
+from sqlalchemy import bindparam, func, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
+from wellmet.notifications.local_schedule import list_scheduled_notifications
 from wellmet.notifications.models import Notification
 from wellmet.notifications.payloads import parse_payload
 from wellmet.notifications.schemas import NotificationResponse, NotificationSummary
-from wellmet.notifications.timed import list_scheduled_notifications
 
 MAX_DISPLAYABLE_COUNT = 20
+
+_NEWEST_FIRST = (Notification.created_at.desc(), Notification.id.desc())
+_SELECT_UNREAD = (
+    select(Notification, func.count().over().label("unread_count"))
+    .where(Notification.user_id == bindparam("user_id"), Notification.read_at.is_(None))
+    .order_by(*_NEWEST_FIRST)
+    .limit(MAX_DISPLAYABLE_COUNT)
+)
 
 
 def build_notification_response(notification: Notification) -> NotificationResponse:
@@ -30,7 +38,7 @@ async def list_inbox(
     statement = (
         select(Notification)
         .where(Notification.user_id == user_id)
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
+        .order_by(*_NEWEST_FIRST)
         .limit(limit + 1)
     )
     if sort_key := decode_cursor(cursor, TIME_AND_ID_KEY):
@@ -46,13 +54,7 @@ async def list_inbox(
 async def build_summary(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> NotificationSummary:
-    result = await session.execute(
-        select(Notification, func.count().over().label("unread_count"))
-        .where(Notification.user_id == user_id, Notification.read_at.is_(None))
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
-        .limit(MAX_DISPLAYABLE_COUNT)
-    )
-    rows = result.all()
+    rows = (await session.execute(_SELECT_UNREAD, {"user_id": user_id})).all()
     unread = [build_notification_response(row.Notification) for row in rows]
     return NotificationSummary(
         unread_count=rows[0].unread_count if rows else 0,

@@ -12,7 +12,7 @@
 {% block content %}
 <p style="margin: 0; word-break: break-word">{{ content.introduction }}</p>
 {% if content.highlight %}
-<p style="margin: 20px 0 0; padding: 16px; border-radius: 14px; background: #FFF1C9; font-weight: 700; text-align: center">{{ content.highlight }}</p>
+<p style="margin: 20px 0 0; padding: 16px; border-radius: 14px; background: #FFF1C9; font-weight: 700; text-align: center; text-wrap: balance">{{ content.highlight }}</p>
 {% endif %}
 {% if event %}
 <div style="margin-top: 20px; padding: 20px; border-radius: 14px; background: #F4F6FA">
