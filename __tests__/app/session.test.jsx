@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {screen, waitFor} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   buildErrorResponse,
   buildNewUser,
@@ -102,4 +103,15 @@ test('the end of a session removes the saved queries', async () => {
   await revokeToken();
 
   expect(await getSavedData()).not.toContain(user.email);
+});
+
+test('returning to the foreground reconnects the socket', async () => {
+  await renderApp();
+  await findTab('Events');
+  act(() => focusManager.setFocused(false));
+  await fakeSocket.dropConnection();
+
+  await act(async () => focusManager.setFocused(true));
+
+  expect(fakeSocket.isConnected()).toBe(true);
 });

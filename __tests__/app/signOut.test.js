@@ -50,3 +50,11 @@ test('removes the token when the server is unreachable', async () => {
   expect(getSessionToken()).toBeNull();
   expect(adapters.tokenStore.clearToken).toHaveBeenCalled();
 });
+
+test('cancels the scheduled notifications', async () => {
+  const {adapters, store} = createSignedInStore();
+
+  await store.dispatch(signOut());
+
+  expect(adapters.notifier.cancelAllNotifications).toHaveBeenCalled();
+});

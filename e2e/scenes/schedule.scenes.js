@@ -18,7 +18,7 @@ async function openRunningSchedule(app, roundNumber = 3) {
 async function writeNote(page, text) {
   await page.getByRole('button', {name: 'Round 2'}).click();
   await page.getByLabel('Private note').fill(text);
-  await page.getByRole('switch', {name: 'Pencil in a yes'}).click();
+  await page.getByRole('switch', {name: 'Provisional yes'}).click();
 }
 
 scene('first load', async ({app, page, server, capture}) => {

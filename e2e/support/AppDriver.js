@@ -79,6 +79,17 @@ export class AppDriver {
     return this.page.context().setOffline(false);
   }
 
+  /** 'hidden' sends the app to the background, and 'visible' brings it back. */
+  setVisibility(visibilityState) {
+    return this.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+
   /** Return everything that the app has saved on the phone, as one string. */
   getSavedData() {
     return this.page.evaluate(() => Object.values(localStorage).join('\n'));

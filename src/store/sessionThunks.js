@@ -38,7 +38,7 @@ export function endSession() {
     queryClient.clear();
     await Promise.all([
       adapters.tokenStore.clearToken(),
-      adapters.notifier?.cancelAllNotifications(),
+      adapters.notifier.cancelAllNotifications(),
       clearUserStorage(),
     ]);
   };

@@ -79,7 +79,7 @@ test('stores a note and a provisional yes against a partner', async () => {
   await pressButton(/Round 1/);
 
   await userEvent.paste(await screen.findByLabelText('Private note'), 'Vet');
-  await userEvent.press(screen.getByRole('switch', {name: 'Pencil in a yes'}));
+  await userEvent.press(screen.getByRole('switch', {name: 'Provisional yes'}));
 
   expect(selectPersonNote(store.getState(), 'event-1', 'user-tom')).toEqual({
     text: 'Vet',

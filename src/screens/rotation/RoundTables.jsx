@@ -70,7 +70,7 @@ export default function RoundTables({rotation, progress}) {
       {byeBookingIds.length > 0 && (
         <Card isPadded={false}>
           <ListRow
-            leading={<IconDisc icon="cafe" tone="accent" />}
+            leading={<IconDisc icon="cafe" tone="success" />}
             title="On a break"
             subtitle={findAttendees(attendees, byeBookingIds).map(
               describeAttendee,

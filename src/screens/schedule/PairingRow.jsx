@@ -15,7 +15,7 @@ export default function PairingRow({eventId, scheduleRound, tone}) {
   const labelParts = [
     `Round ${number}, table ${tableNumber}`,
     describeAttendee(partner),
-    note.isProvisionalYes && 'pencilled in',
+    note.isProvisionalYes && 'provisional yes',
     note.text,
   ];
 
@@ -33,7 +33,7 @@ export default function PairingRow({eventId, scheduleRound, tone}) {
         numberOfLines={2}
         trailing={
           note.isProvisionalYes ? (
-            <IconDisc icon="heart" tone="match" isSolid size={36} />
+            <IconDisc icon="star" tone="accent" isSolid size={36} />
           ) : (
             <IconDisc icon="create-outline" size={36} />
           )

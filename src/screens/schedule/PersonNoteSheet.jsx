@@ -33,8 +33,8 @@ function PersonNoteFields({eventId, userId}) {
       />
       <RowGroup>
         <ToggleRow
-          icon="heart-outline"
-          title="Pencil in a yes"
+          icon="star-outline"
+          title="Provisional yes"
           subtitle="Just a reminder. Nothing is sent until you submit your picks."
           value={note.isProvisionalYes}
           onValueChange={isProvisionalYes => changeNote({isProvisionalYes})}

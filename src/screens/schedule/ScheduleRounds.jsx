@@ -48,7 +48,7 @@ export default function ScheduleRounds({schedule, activeRoundNumber}) {
         leading={<NumberTile caption="Round" number={number} tone={tone} />}
         title="Break"
         subtitle="Time to top up your drink"
-        trailing={<IconDisc icon="cafe" tone="accent" size={36} />}
+        trailing={<IconDisc icon="cafe" tone="success" size={36} />}
       />
     );
   }
