@@ -46,7 +46,11 @@ async def _build_plan(
     rows = await session.execute(
         select(*RotationAssignment.__table__.columns)
         .where(RotationAssignment.event_id == rotation.event_id)
-        .order_by(RotationAssignment.round_number, RotationAssignment.table_number)
+        .order_by(
+            RotationAssignment.round_number,
+            RotationAssignment.table_number,
+            RotationAssignment.booking_id,
+        )
     )
     rows_by_round = {
         number: list(round_rows)
