@@ -72,6 +72,10 @@ export class AppDriver {
         response: await this.server.requestContext.get(route.request().url()),
       }),
     );
+    // Chromium treats a fulfilled document as public, which needs this to call the local API.
+    await this.page
+      .context()
+      .grantPermissions(['local-network-access'], {origin: this.previewUrl});
     await this.page.context().setOffline(true);
   }
 
