@@ -6,7 +6,7 @@ from tests.support.notifications import list_notification_kinds
 from tests.support.payments import fetch_booking, fetch_seats_left, hold_seat, list_rows
 from wellmet.bookings.cancellation import refund_booking
 from wellmet.bookings.errors import NotRefundableError
-from wellmet.payments.models import Refund
+from wellmet.payments.models import Payment, Refund
 
 
 @pytest.fixture
@@ -79,3 +79,13 @@ async def test_staff_cannot_refund_a_booking_twice(event, factory, database):
     with pytest.raises(NotRefundableError):
         async with database.begin_transaction() as session:
             await refund_booking(session, booking_id=booking.id, now=factory.now)
+
+
+async def test_staff_cannot_refund_a_disputed_charge(event, factory, database):
+    ticket = await factory.create_checked_in_booking(event=event)
+    [payment] = await list_rows(database, Payment)
+    await factory.update_row(payment, outcome="disputed")
+
+    with pytest.raises(NotRefundableError):
+        async with database.begin_transaction() as session:
+            await refund_booking(session, booking_id=ticket.id, now=factory.now)

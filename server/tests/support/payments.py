@@ -8,10 +8,9 @@ from dev.processor.callbacks import sign_event
 from tests.support.client import ApiClient
 from wellmet.bookings import jobs as booking_jobs
 from wellmet.bookings.cancellation import cancel_event_bookings
-from wellmet.bookings.event_changes import apply_event_changes
+from wellmet.bookings.event_changes import apply_event_changes, lock_event_and_holds
 from wellmet.bookings.models import Booking, BookingStatus
 from wellmet.events.models import EventStatus
-from wellmet.events.service import lock_event
 from wellmet.workflows import jobs as workflow_jobs
 
 
@@ -88,7 +87,7 @@ class CallbackClient:
 
 async def edit_event(context, event, **columns):
     async with context.database.begin_transaction() as session:
-        locked_event = await lock_event(session, event.id)
+        locked_event = await lock_event_and_holds(session, event.id)
         for name, value in columns.items():
             setattr(locked_event, name, value)
         await apply_event_changes(session, locked_event, now=context.clock.get_time())
@@ -96,6 +95,6 @@ async def edit_event(context, event, **columns):
 
 async def cancel_event(context, event):
     async with context.database.begin_transaction() as session:
-        locked_event = await lock_event(session, event.id)
+        locked_event = await lock_event_and_holds(session, event.id)
         locked_event.status = EventStatus.CANCELLED
         return await cancel_event_bookings(session, locked_event, now=context.clock.get_time())

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.errors import CancellationClosedError, NotRefundableError
@@ -22,6 +22,7 @@ from wellmet.events.models import Event
 from wellmet.notifications.payloads import TicketRefundedPayload
 from wellmet.notifications.service import record_notifications
 from wellmet.payments.attempts import end_payment_attempts
+from wellmet.payments.models import ChargeOutcome, Payment
 from wellmet.payments.refunds import refund_ticket_charges
 
 
@@ -109,6 +110,11 @@ async def refund_booking(session: AsyncSession, *, booking_id: UUID, now: dateti
     event, booking = await lock_booking(session, booking_id)
     if booking.status not in TICKET_STATUSES:
         raise NotRefundableError(f"booking_id={booking_id} has status={booking.status}")
+    outcome = await session.scalar(
+        select(Payment.outcome).where(Payment.payment_ref == booking.payment_ref)
+    )
+    if outcome is ChargeOutcome.DISPUTED:
+        raise NotRefundableError(f"the charge of booking_id={booking_id} has outcome={outcome}")
     await end_ticket(session, event, booking, reason=CancellationReason.STAFF, now=now)
     return booking
 
