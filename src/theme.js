@@ -7,7 +7,6 @@ export const colors = {
   primaryRaised: '#4A5974',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#CBD4E6',
-  onNavyOverlay: 'rgba(255, 255, 255, 0.14)',
   text: '#1E2B4F',
   textSecondary: '#5B6A88',
   background: '#F4F6FA',

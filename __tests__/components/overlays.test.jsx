@@ -1,7 +1,12 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
-import {BottomSheet, Button, MessageDialog} from '../../src/components';
+import {
+  BottomSheet,
+  Button,
+  MessageDialog,
+  OverlayBackground,
+} from '../../src/components';
 import {renderScreen} from '../support';
 
 function ReportFlow() {
@@ -39,6 +44,20 @@ test('a dialog opens while a sheet is closing', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Send'}));
 
   expect(screen.getByText('Report sent')).toBeOnTheScreen();
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await renderScreen(
+    <OverlayBackground>
+      <Button label="Behind" />
+      <ReportFlow />
+    </OverlayBackground>,
+  );
+  expect(screen.queryByRole('button', {name: 'Behind'})).toBeNull();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+  expect(screen.getByRole('button', {name: 'Behind'})).toBeVisible();
 });
 
 test('Android Back closes a sheet', async () => {

@@ -8,11 +8,10 @@ export default function ErrorText({message, style}) {
     return null;
   }
   return (
-    <View style={[styles.row, style]}>
+    <View aria-live="polite" style={[styles.row, style]}>
       <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
       <AppText
         role="alert"
-        aria-live="polite"
         variant="caption"
         color="error"
         style={styles.message}>

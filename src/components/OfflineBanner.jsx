@@ -30,7 +30,11 @@ export default function OfflineBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: {marginTop: spacing.md, marginHorizontal: spacing.lg},
+  banner: {
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    marginHorizontal: spacing.lg,
+  },
   chip: {
     minHeight: 32,
     alignSelf: 'stretch',

@@ -1,17 +1,15 @@
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {colors} from '../theme';
 
+/** The wrapper carries the accessibility props, because ActivityIndicator ignores `aria-*`. */
 export default function Spinner({
   color = 'primary',
   size = 'small',
-  ...indicatorProps
+  ...viewProps
 }) {
   return (
-    <ActivityIndicator
-      aria-label="In progress"
-      color={colors[color]}
-      size={size}
-      {...indicatorProps}
-    />
+    <View accessible role="progressbar" aria-label="In progress" {...viewProps}>
+      <ActivityIndicator aria-hidden color={colors[color]} size={size} />
+    </View>
   );
 }

@@ -59,4 +59,5 @@ export {default as ConfirmDialog} from './overlays/ConfirmDialog';
 export {default as DiscardChangesDialog} from './overlays/DiscardChangesDialog';
 export {default as MessageDialog} from './overlays/MessageDialog';
 export {default as MutationDialog} from './overlays/MutationDialog';
+export {default as OverlayBackground} from './overlays/OverlayBackground';
 export {default as ToastHost} from './overlays/ToastHost';

@@ -49,6 +49,7 @@ export default function BottomSheet({
           </View>
           <ScrollContent
             alwaysBounceVertical={false}
+            style={styles.scrollView}
             contentStyle={[
               styles.content,
               footer && styles.contentAboveFooter,
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: {flex: 1},
+  scrollView: {flexGrow: 0},
   content: {paddingTop: spacing.xs},
   contentAboveFooter: {paddingBottom: spacing.lg},
 });

@@ -33,6 +33,7 @@ export default function Dialog({
           ]}>
           <ScrollView
             alwaysBounceVertical={false}
+            style={styles.scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             <IconDisc icon={icon} tone={tone} size={68} style={styles.icon} />
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  scrollView: {flexGrow: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.xl},
   icon: {alignSelf: 'center', marginBottom: spacing.xs},
   actions: {

@@ -12,6 +12,7 @@ import {
 import {Portal} from 'react-native-paper';
 import {useTransitionValue} from '../../hooks/useTransitionValue';
 import {colors, durations} from '../../theme';
+import {useHiddenBackground} from './OverlayBackground';
 
 /** Stays true after `isVisible` turns false, for the length of the exit animation. */
 function useIsMounted(isVisible) {
@@ -67,6 +68,7 @@ export default function Overlay({isVisible, onClose, style, children}) {
   const isMounted = useIsMounted(isVisible);
   const progress = useTransitionValue(isVisible, {isAnimatedOnMount: true});
   useCloseRequests(isVisible, onClose);
+  useHiddenBackground(isVisible);
 
   useEffect(() => {
     if (isVisible) {
