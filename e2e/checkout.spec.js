@@ -5,6 +5,7 @@ import {
   getVisibleText,
   openEventCard,
   openPaymentSheet,
+  startProcessorOutage,
 } from './support/booking';
 import {finishPayment} from './support/standIns';
 import {expect, test} from './support/test';
@@ -137,8 +138,10 @@ test('a payment that arrives after the hold expired issues the ticket', async ({
   const {paymentRef} = await openPaymentSheet(app);
   await finishPayment(page, 'timeout');
   await page.getByText('Confirming your payment').waitFor();
+  // Otherwise the server would expire the processor's session with the hold.
+  await startProcessorOutage(server);
   await server.advanceClock({minutes: 11});
-  await page.getByText("We haven't heard from your bank").waitFor();
+  await page.getByText('If your payment still goes through').waitFor();
 
   await approvePayment(server, paymentRef);
 

@@ -5,6 +5,7 @@ import {
   openPaymentSheet,
   openTicket,
   openUnsavedBooking,
+  startProcessorOutage,
 } from '../support/booking';
 import {scene} from '../support/scenes';
 import {finishPayment} from '../support/standIns';
@@ -63,6 +64,7 @@ for (const [refundStatus, title] of [
   ['failed', /^Refund delayed$/],
 ]) {
   scene(`refund ${refundStatus}`, async ({app, page, capture}) => {
+    await startProcessorOutage(app.server);
     await openUnsavedBooking(app, 'Ticket', {
       bookingMethod: 'create_cancelled_booking',
       bookingColumns: {refundStatus},

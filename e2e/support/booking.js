@@ -108,3 +108,10 @@ export async function openUnsavedBooking(app, routeName, options) {
   await app.signIn(user.email);
   await app.openScreen(routeName, {bookingId: booking.id});
 }
+
+/** Makes the processor's API fail, so that refunds and checkout expiries stay queued. */
+export function startProcessorOutage(server) {
+  return server.sendRequest('POST /dev/payments/faults', {
+    body: {errorStatus: 500},
+  });
+}

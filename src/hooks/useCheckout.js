@@ -12,10 +12,10 @@ function hasAttemptFailed(booking) {
   return ['declined', 'expired'].includes(booking?.paymentStatus);
 }
 
-/** A submitted payment can still issue the ticket after the hold has ended. */
+/** A pending payment can still issue the ticket after the hold has ended. */
 function getPollInterval(booking, sheetState) {
   if (booking.status !== 'held') {
-    return sheetState === 'submitted' && IDLE_POLL_INTERVAL_MS;
+    return booking.paymentStatus === 'pending' && IDLE_POLL_INTERVAL_MS;
   }
   return ['open', 'submitted'].includes(sheetState)
     ? PAYMENT_POLL_INTERVAL_MS

@@ -168,12 +168,13 @@ test('an expired hold cannot be paid', async () => {
 
 test('a hold that expires during confirmation explains a late payment', async () => {
   const paymentProvider = await openPaymentSheet();
+  mockBooking(buildHeldBooking({paymentStatus: 'pending'}));
   await paymentProvider.finishPayment('submitted');
 
   advancePastHoldExpiry();
 
   expect(
-    await screen.findByText(/If the payment still goes through/),
+    await screen.findByText(/If your payment still goes through/),
   ).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText, Countdown, PatternHeader} from '../../components';
+import {spacing} from '../../theme';
 import {formatTimer} from '../../utils/duration';
 
 export default function CheckoutHeader({booking, isHeld, hasTicket}) {
@@ -33,5 +34,5 @@ export default function CheckoutHeader({booking, isHeld, hasTicket}) {
 }
 
 const styles = StyleSheet.create({
-  releasedCaption: {marginTop: -12},
+  releasedCaption: {marginTop: -spacing.md},
 });

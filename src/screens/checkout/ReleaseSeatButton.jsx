@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {Button, ConfirmDialog} from '../../components';
+import {Button, MutationDialog} from '../../components';
 import {useCancelBooking, useReleaseSeatHold} from '../../hooks/useBookings';
-import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 
 const OFFER_TEXT = {
   label: 'Turn down this seat',
@@ -20,7 +19,6 @@ export default function ReleaseSeatButton({booking}) {
   const cancelMutation = useCancelBooking(booking.id);
   const releaseMutation = useReleaseSeatHold(booking.id);
   const mutation = booking.isOffer ? cancelMutation : releaseMutation;
-  const errorMessage = useMutationErrorMessage(mutation.error);
   const {label, message, confirmLabel} = booking.isOffer
     ? OFFER_TEXT
     : HOLD_TEXT;
@@ -33,7 +31,8 @@ export default function ReleaseSeatButton({booking}) {
         label={label}
         onPress={() => setIsDialogVisible(true)}
       />
-      <ConfirmDialog
+      <MutationDialog
+        mutation={mutation}
         isVisible={isDialogVisible}
         isDestructive
         icon="hand-left-outline"
@@ -41,9 +40,6 @@ export default function ReleaseSeatButton({booking}) {
         message={message}
         confirmLabel={confirmLabel}
         cancelLabel="Keep my seat"
-        isLoading={mutation.isPending}
-        error={errorMessage}
-        onConfirm={() => mutation.mutate()}
         onClose={() => setIsDialogVisible(false)}
       />
     </>

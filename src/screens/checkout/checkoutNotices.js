@@ -63,9 +63,9 @@ const NOTICES = {
   },
   paymentUnconfirmed: {
     icon: 'time',
-    title: "We haven't heard from your bank",
+    title: 'Time ran out',
     message:
-      "If the payment still goes through, you'll get your ticket, or a full refund if the seat has gone.",
+      "If your payment still goes through, you'll get your ticket, or a full refund if the seat has gone.",
   },
   eventChanged: {
     icon: 'people',
@@ -116,7 +116,7 @@ function getReleasedNotice(booking, {sheetState}) {
       ? NOTICES.paymentCancelled
       : NOTICES.seatReleased;
   }
-  if (sheetState === 'submitted') {
+  if (booking.paymentStatus === 'pending') {
     return NOTICES.paymentUnconfirmed;
   }
   return isOffer ? NOTICES.offerExpired : NOTICES.holdExpired;

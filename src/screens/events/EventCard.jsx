@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, Chip, EventCover} from '../../components';
+import {AppText, Card, Chip, ChipRow, EventCover} from '../../components';
 import {colors, radii, spacing} from '../../theme';
 import {
   formatDateTime,
@@ -69,14 +69,14 @@ function EventCard({event, onOpen}) {
           </AppText>
           <AppText variant="heading">{price}</AppText>
         </View>
-        <View style={styles.chips}>
+        <ChipRow>
           <Chip
             icon="time-outline"
             label={formatWeekdayTime(event.startsAt, event.timeZone)}
           />
           <Chip icon="location-outline" label={event.city} numberOfLines={1} />
           <Chip icon="people-outline" label={formatAgeBand(event)} />
-        </View>
+        </ChipRow>
         <View style={styles.spreadRow}>
           <AppText
             variant="label"
@@ -122,6 +122,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   title: {flex: 1},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   seatsLeft: {flex: 1, alignSelf: 'center'},
 });

@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   AppText,
   Chip,
+  ChipRow,
   IconDisc,
   ListRow,
   OfflineBanner,
@@ -74,7 +75,7 @@ export default function EventOverview({event}) {
   return (
     <>
       <OfflineBanner style={styles.offlineBanner} />
-      <View style={styles.chips}>
+      <ChipRow>
         <Chip
           tone="surface"
           icon={EVENT_TYPE_ICONS[event.type]}
@@ -86,7 +87,7 @@ export default function EventOverview({event}) {
           label={formatAgeBand(event)}
         />
         <Chip {...getSaleChip(event)} />
-      </View>
+      </ChipRow>
       <AppText role="heading" variant="title">
         {event.title}
       </AppText>
@@ -119,6 +120,5 @@ export default function EventOverview({event}) {
 
 const styles = StyleSheet.create({
   offlineBanner: {marginTop: 0, marginHorizontal: 0},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   textSection: {gap: 2},
 });

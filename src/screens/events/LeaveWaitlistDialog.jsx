@@ -1,12 +1,11 @@
-import {ConfirmDialog} from '../../components';
-import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
+import {MutationDialog} from '../../components';
 import {useLeaveWaitlist} from '../../hooks/useWaitlist';
 
 export default function LeaveWaitlistDialog({eventId, isVisible, onClose}) {
   const leaveMutation = useLeaveWaitlist(eventId);
-  const errorMessage = useMutationErrorMessage(leaveMutation.error);
   return (
-    <ConfirmDialog
+    <MutationDialog
+      mutation={leaveMutation}
       isVisible={isVisible}
       isDestructive
       icon="hourglass-outline"
@@ -14,9 +13,7 @@ export default function LeaveWaitlistDialog({eventId, isVisible, onClose}) {
       message="You'll lose your place. If you join again, you'll start at the back."
       confirmLabel="Leave"
       cancelLabel="Keep my place"
-      isLoading={leaveMutation.isPending}
-      error={errorMessage}
-      onConfirm={() => leaveMutation.mutate(undefined, {onSuccess: onClose})}
+      successMessage="You've left the waitlist"
       onClose={onClose}
     />
   );

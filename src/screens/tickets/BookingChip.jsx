@@ -1,7 +1,7 @@
 import {Chip, Countdown} from '../../components';
 import {useHasPassed} from '../../hooks/useCountdown';
 import {getBookingState} from '../../utils/bookingState';
-import {formatTimeLeft, formatTimer} from '../../utils/duration';
+import {formatTimer} from '../../utils/duration';
 
 const CHIPS_BY_STATE = {
   paid: {label: 'Paid', icon: 'checkmark-circle', tone: 'success'},
@@ -26,22 +26,22 @@ const CHIPS_AFTER_EVENT = {
   checked_in: {label: 'Attended', icon: 'checkmark-done', tone: 'success'},
 };
 
-const HOLD_FORMATTERS = {
-  held: remainingMs => `Seat held · ${formatTimer(remainingMs)}`,
-  offered: remainingMs => `Seat offered · ${formatTimeLeft(remainingMs)} left`,
-};
+function formatHoldLabel(booking, remainingMs) {
+  const label = booking.isOffer ? 'Seat offered' : 'Seat held';
+  return remainingMs > 0
+    ? `${label} · ${formatTimer(remainingMs)}`
+    : 'Time ran out';
+}
 
 export default function BookingChip({booking, note, style}) {
   const hasEventEnded = useHasPassed(booking.event.endsAt);
   const state = getBookingState(booking);
 
-  if (state in HOLD_FORMATTERS) {
+  if (booking.status === 'held') {
     return (
       <Countdown
         until={booking.holdExpiresAt}
-        format={remainingMs =>
-          remainingMs > 0 ? HOLD_FORMATTERS[state](remainingMs) : 'Time ran out'
-        }>
+        format={remainingMs => formatHoldLabel(booking, remainingMs)}>
         {text => (
           <Chip label={text} icon="time-outline" tone="accent" style={style} />
         )}

@@ -24,7 +24,7 @@ const PERIOD_OPTIONS = toOptions({upcoming: 'Upcoming', past: 'Past'});
 const EMPTY_STATES = {
   upcoming: {
     title: 'Nothing booked',
-    message: 'Book an event and your ticket will be waiting here.',
+    message: 'Your next ticket will be waiting here.',
   },
   past: {
     badgeIcon: 'time',

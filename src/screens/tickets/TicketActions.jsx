@@ -9,20 +9,27 @@ import {showErrorToast} from '../../utils/toast';
 import CancelTicketButton from './CancelTicketButton';
 import {useArePicksOpen} from './useArePicksOpen';
 
+function SecondaryButton(buttonProps) {
+  return (
+    <Button variant="onNavy" style={styles.secondaryButton} {...buttonProps} />
+  );
+}
+
 function AddToCalendarButton({bookingId}) {
   const {mutate, isPending} = useAddToCalendar();
+
+  function handlePress() {
+    mutate(bookingId, {
+      onError: error => showErrorToast(getErrorMessage(error)),
+    });
+  }
+
   return (
-    <Button
-      variant="onNavy"
+    <SecondaryButton
       icon="calendar-outline"
       label="Add to calendar"
       isLoading={isPending}
-      onPress={() =>
-        mutate(bookingId, {
-          onError: error => showErrorToast(getErrorMessage(error)),
-        })
-      }
-      style={styles.rowButton}
+      onPress={handlePress}
     />
   );
 }
@@ -39,6 +46,12 @@ export default function TicketActions({booking}) {
     navigation.navigate(routeName, {eventId: event.id}, {pop: true});
   }
 
+  const scheduleButtonProps = {
+    icon: 'create-outline',
+    label: event.pairingFormat ? 'Your dates and notes' : 'Private notes',
+    onPress: () => openEventScreen('Schedule'),
+  };
+
   return (
     <View style={styles.actions}>
       {arePicksOpen && (
@@ -49,30 +62,23 @@ export default function TicketActions({booking}) {
           onPress={() => openEventScreen('Picks')}
         />
       )}
-      {isCheckedIn && (!hasEventEnded || arePicksOpen) && (
-        <Button
-          variant={hasEventEnded ? 'onNavy' : 'accent'}
-          icon="create-outline"
-          label={event.pairingFormat ? 'Your dates and notes' : 'Private notes'}
-          onPress={() => openEventScreen('Schedule')}
-        />
+      {isCheckedIn && !hasEventEnded && (
+        <Button variant="accent" {...scheduleButtonProps} />
       )}
-      {isCheckedIn && hasEventEnded && (
-        <Button
-          variant="onNavy"
-          icon="star-outline"
-          label="Give feedback"
-          onPress={() => openEventScreen('Feedback')}
-        />
-      )}
-      <View style={styles.row}>
+      <View style={styles.secondaryButtons}>
         {isUnused && <AddToCalendarButton bookingId={booking.id} />}
-        <Button
-          variant="onNavy"
+        {isCheckedIn && hasEventEnded && (
+          <SecondaryButton
+            icon="star-outline"
+            label="Give feedback"
+            onPress={() => openEventScreen('Feedback')}
+          />
+        )}
+        <SecondaryButton
           label="Event details"
           onPress={() => openEventScreen('EventDetail')}
-          style={styles.rowButton}
         />
+        {arePicksOpen && <SecondaryButton {...scheduleButtonProps} />}
       </View>
       {isUnused && <CancelTicketButton booking={booking} />}
     </View>
@@ -81,6 +87,6 @@ export default function TicketActions({booking}) {
 
 const styles = StyleSheet.create({
   actions: {gap: spacing.sm, marginTop: spacing.xs},
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  rowButton: {flexGrow: 1},
+  secondaryButtons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  secondaryButton: {flexGrow: 1, maxWidth: '100%'},
 });

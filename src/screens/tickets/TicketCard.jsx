@@ -13,12 +13,13 @@ import TicketStub from './TicketStub';
 const NOTCH_SIZE = 26;
 
 function TicketField({label, value}) {
+  const isCompact = useIsCompactScreen();
   return (
     <View accessible style={styles.field}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant="bodyStrong" numberOfLines={2}>
+      <AppText variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={2}>
         {value}
       </AppText>
     </View>
@@ -57,8 +58,8 @@ function Perforation() {
 }
 
 export default function TicketCard({booking, isNew}) {
-  // On a short phone the cover shrinks, so that the QR code shows without scrolling.
-  const coverHeight = useIsCompactScreen() ? 56 : 128;
+  // On a short phone the top half shrinks, so that the QR code shows without scrolling.
+  const isCompact = useIsCompactScreen();
   const progress = useTransitionValue(true, {
     duration: 2 * durations.long,
     isAnimatedOnMount: isNew,
@@ -77,13 +78,16 @@ export default function TicketCard({booking, isNew}) {
     <Animated.View style={[styles.card, entranceStyle]}>
       <EventCover
         event={event}
-        style={[styles.cover, {minHeight: coverHeight}]}>
+        style={[styles.cover, isCompact && styles.compactCover]}>
         {booking.status === 'checked_in' && badgeNumber ? (
           <BadgeNumber badgeNumber={badgeNumber} />
         ) : null}
       </EventCover>
       <View style={styles.details}>
-        <AppText role="heading" variant="title" numberOfLines={3}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={isCompact ? 2 : 3}>
           {event.title}
         </AppText>
         <View style={styles.fields}>
@@ -103,9 +107,11 @@ export default function TicketCard({booking, isNew}) {
 const styles = StyleSheet.create({
   card: {borderRadius: radii.sheet, backgroundColor: colors.surface},
   cover: {
+    minHeight: 128,
     borderTopLeftRadius: radii.sheet - 1,
     borderTopRightRadius: radii.sheet - 1,
   },
+  compactCover: {minHeight: 92},
   badge: {
     minWidth: 64,
     alignSelf: 'flex-end',
@@ -125,7 +131,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.xs,
   },
   field: {maxWidth: '100%'},

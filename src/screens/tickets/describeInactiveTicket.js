@@ -25,8 +25,7 @@ export function describeInactiveTicket(booking) {
       icon: 'moon-outline',
       tone: 'neutral',
       title: 'This event has ended',
-      message:
-        "You weren't checked in. If you were there, ask the host today, so that you can make picks.",
+      message: "This ticket wasn't scanned at the door.",
     },
     checked_in: {
       icon: 'checkmark-done',
@@ -44,7 +43,7 @@ export function describeInactiveTicket(booking) {
       icon: 'alert',
       tone: 'error',
       title: 'Refund delayed',
-      message: `${explanation} We couldn't return ${amount} to your card, so the organiser is looking into it.`,
+      message: `${explanation} We couldn't return ${amount} to your card, and the organiser has been told.`,
     },
     refunded: {
       icon: 'arrow-undo',
