@@ -21,7 +21,10 @@ const {result} = concurrently(
       cwd: 'server',
       env: {PYTHONUNBUFFERED: '1'},
     },
-    {name: 'metro', command: 'react-native start --no-interactive'},
+    {
+      name: 'metro',
+      command: `react-native start --host ${host} --no-interactive`,
+    },
     {
       name: 'preview',
       command: 'vite dev/preview',

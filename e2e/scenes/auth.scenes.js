@@ -37,3 +37,10 @@ scene('code wrong, longest text', async ({app, page, capture}) => {
   await page.getByLabel('Six-digit code').fill('482913');
   await capture(page.getByRole('alert'));
 });
+
+scene('launch offline with nothing saved', async ({app, server, capture}) => {
+  const user = await server.callFactory('create_attendee');
+  await app.blockServer();
+  await app.signIn(user.email);
+  await capture(app.getButton('Try again'));
+});

@@ -83,3 +83,10 @@ scene('edit failure', async ({app, page, capture}) => {
   await app.pressButton('Save changes');
   await capture(page.getByRole('alert'));
 });
+
+scene('setup for staff', async ({app, page, server, capture}) => {
+  const staff = await server.callFactory('create_staff');
+  await page.goto('/');
+  await app.signInWithCode(staff.email);
+  await capture(app.getButton("Skip, I'm only hosting"));
+});

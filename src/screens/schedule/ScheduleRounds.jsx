@@ -1,8 +1,8 @@
 import {
   Chip,
+  EmptyState,
   IconDisc,
   ListRow,
-  NoticeCard,
   RowGroup,
   Section,
 } from '../../components';
@@ -14,9 +14,9 @@ export default function ScheduleRounds({schedule, activeRoundNumber}) {
 
   if (!event.pairingFormat) {
     return (
-      <NoticeCard
-        icon="create"
-        tone="match"
+      <EmptyState
+        icon="create-outline"
+        badgeIcon="lock-closed"
         title="Remember who's who"
         message="Your notes will be beside you when picks open after the event."
       />
@@ -24,8 +24,9 @@ export default function ScheduleRounds({schedule, activeRoundNumber}) {
   }
   if (rounds.length === 0) {
     return (
-      <NoticeCard
-        icon="hourglass"
+      <EmptyState
+        icon="people-outline"
+        badgeIcon="hourglass"
         title="Your dates are on their way"
         message="They'll appear here as soon as your host has planned the tables."
       />
