@@ -7,6 +7,8 @@ import {
 import {scene} from '../support/scenes';
 import {denyPermissions} from '../support/standIns';
 
+const REVEAL_DURATION_MS = 1000;
+
 async function openMatches({app, server}, options) {
   const {user} = await createMatch(server, options);
   await app.signIn(user.email);
@@ -23,7 +25,7 @@ scene('list', async ({app, page, server, capture}) => {
   await server.loadSeed();
   await app.signIn('matched@wellmet.test');
   await app.openTab('Matches');
-  await page.waitForLoadState('networkidle');
+  await page.waitForTimeout(REVEAL_DURATION_MS);
   await capture(app.getButton('Say hello to Leo'));
 });
 

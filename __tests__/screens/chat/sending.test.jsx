@@ -10,6 +10,7 @@ import {
 import {buildMatch, buildMessage} from '../../support/matchingFixtures';
 import {
   MATCH_ROUTE,
+  renderChat,
   renderLoadedChat,
   sendMessage,
   typeMessage,
@@ -112,6 +113,15 @@ test('restores the saved draft', async () => {
   });
 
   expect(screen.getByLabelText('Message Tom')).toHaveDisplayValue('How about');
+});
+
+test('disables Send until the history has loaded', async () => {
+  await renderChat({history: PENDING_RESPONSE});
+  await screen.findByText('Tom');
+
+  typeMessage('Saturday?');
+
+  expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
 
 test('allows 1000 code points', async () => {

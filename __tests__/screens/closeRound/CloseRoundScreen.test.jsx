@@ -126,5 +126,5 @@ test("warns about this event's unsent scans", async () => {
 
   await renderRound(buildMatchingRound(), {scanQueue: {scans, conflicts: []}});
 
-  expect(await screen.findByText('2 check-ins not sent yet')).toBeVisible();
+  expect(await screen.findByText('2 check-ins not sent')).toBeVisible();
 });

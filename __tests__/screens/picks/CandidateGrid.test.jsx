@@ -49,7 +49,7 @@ function getLastSubmittedIds() {
 test('shows a badge number on its tile', async () => {
   await renderGrid();
 
-  expect(getTile('Tom')).toHaveTextContent(/No\. 4/);
+  expect(getTile('Tom')).toHaveTextContent(/Badge 4/);
 });
 
 test('shows the candidates of every page', async () => {

@@ -1,9 +1,12 @@
 import {Footer, NoticeCard} from '../../components';
+import {useHistoryQuery} from '../../hooks/useChat';
 import {useIsChatClosed} from '../../hooks/useMatches';
 import Composer from './Composer';
 
 export default function ChatFooter({match}) {
   const isClosed = useIsChatClosed(match);
+  // Without the list, a message that failed to send would not be visible.
+  const isHistoryLoaded = useHistoryQuery(match.id).data !== undefined;
   return (
     <Footer>
       {isClosed ? (
@@ -17,6 +20,7 @@ export default function ChatFooter({match}) {
         />
       ) : (
         <Composer
+          canSend={isHistoryLoaded}
           matchId={match.id}
           recipientName={match.otherUser.firstName}
         />

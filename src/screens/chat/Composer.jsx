@@ -10,7 +10,7 @@ import {countCodePoints} from '../../utils/text';
 const MAX_MESSAGE_LENGTH = 1000;
 const COUNTER_THRESHOLD = 900;
 
-export default function Composer({matchId, recipientName}) {
+export default function Composer({matchId, recipientName, canSend}) {
   const dispatch = useDispatch();
   const draftText = useSelector(state => selectDraftText(state, matchId));
   const text = draftText.trim();
@@ -53,7 +53,7 @@ export default function Composer({matchId, recipientName}) {
           icon="arrow-up"
           label="Send"
           variant="primary"
-          isDisabled={length === 0 || isTooLong}
+          isDisabled={!canSend || length === 0 || isTooLong}
           onPress={handleSend}
         />
       </View>
@@ -67,8 +67,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxHeight: 124,
     paddingHorizontal: spacing.lg,
-    // iOS ignores paddingVertical at the top of a multiline input.
-    paddingTop: spacing.md,
     lineHeight: 20,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surfaceVariant,

@@ -17,7 +17,7 @@ export default function EmptyChat({match}) {
         <AppText color="textSecondary" align="center">
           {isClosed
             ? 'No messages were sent before the chat closed.'
-            : "You've already met, so carry on where you left off."}
+            : 'Carry on where you left off.'}
         </AppText>
       </View>
       <MeetingCard event={match.event} />

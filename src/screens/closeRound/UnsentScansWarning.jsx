@@ -11,8 +11,8 @@ export default function UnsentScansWarning({eventId, style}) {
   return (
     <NoticeCard
       icon="cloud-upload"
-      title={`${formatCount(scanCount, 'check-in')} not sent yet`}
-      message="Stay online until this phone has sent them all, or those guests will miss matching."
+      title={`${formatCount(scanCount, 'check-in')} not sent`}
+      message="Let this phone finish sending, or guests will miss out."
       style={style}
     />
   );

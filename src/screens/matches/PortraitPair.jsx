@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {Avatar, IconDisc} from '../../components';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -33,10 +34,15 @@ function Portrait({user, direction, progress}) {
   );
 }
 
-/** The two users' photos, which move together when the screen gains focus. */
+/** The two users' photos, which move together when the screen first has focus. */
 export default function PortraitPair({otherUser}) {
   const currentUser = useCurrentUser();
-  const progress = useTransitionValue(useIsFocused(), {
+  const isFocused = useIsFocused();
+  const [isRevealed, setIsRevealed] = useState(isFocused);
+  if (isFocused && !isRevealed) {
+    setIsRevealed(true);
+  }
+  const progress = useTransitionValue(isRevealed, {
     duration: 2 * durations.long,
     isAnimatedOnMount: true,
   });

@@ -1,17 +1,11 @@
 import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  AppText,
-  Card,
-  Chip,
-  Icon,
-  IconDisc,
-  PressableScale,
-} from '../../components';
+import {AppText, Card, Icon, IconDisc, PressableScale} from '../../components';
 import {pickChanged, selectPickDraft} from '../../store/pickDraftsSlice';
 import {selectPersonNote} from '../../store/privateNotesSlice';
 import {colors, sizes, spacing} from '../../theme';
+import CandidateNote from './CandidateNote';
 import {CELL_PADDING, gridStyles} from './gridStyles';
 import HeartIndicator from './HeartIndicator';
 
@@ -53,33 +47,19 @@ function CandidateTile({eventId, candidate, isSubmitted, onReport}) {
           {photoUrl && (
             <Image source={{uri: photoUrl}} style={StyleSheet.absoluteFill} />
           )}
-          {badgeNumber && (
-            <Chip
-              tone="primary"
-              label={`No. ${badgeNumber}`}
-              style={styles.badgeNumber}
-            />
-          )}
-          {note.isProvisionalYes && (
-            <Chip
-              icon="star"
-              tone="accent"
-              label="Provisional yes"
-              style={styles.provisionalYes}
-            />
-          )}
         </View>
+        <CandidateNote note={note} />
         <View style={styles.details}>
-          <AppText variant="heading" numberOfLines={2}>
-            {firstName}
-          </AppText>
-          {note.text ? (
-            <View style={styles.note}>
-              <AppText variant="chip" color="accentText" numberOfLines={4}>
-                {note.text}
-              </AppText>
-            </View>
-          ) : null}
+          <View style={styles.nameRow}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+              {firstName}
+            </AppText>
+            {badgeNumber && (
+              <AppText
+                variant="label"
+                color="textSecondary">{`Badge ${badgeNumber}`}</AppText>
+            )}
+          </View>
           <View style={styles.choice}>
             <AppText
               variant="chip"
@@ -114,16 +94,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.divider,
   },
-  badgeNumber: {position: 'absolute', top: spacing.sm, left: spacing.sm},
-  provisionalYes: {position: 'absolute', bottom: spacing.xs, left: spacing.xs},
   details: {flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm},
-  note: {
-    marginVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: spacing.sm,
-    backgroundColor: colors.accentContainer,
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
   },
+  name: {maxWidth: '100%'},
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,10 +9,10 @@ import {
   MessageDialog,
 } from '../../components';
 import {useLeaveConfirmation} from '../../hooks/useLeaveConfirmation';
+import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {useDraftPicks, useSubmitPicks} from '../../hooks/usePicks';
 import {spacing} from '../../theme';
 import {formatWeekdayTime} from '../../utils/dateTime';
-import {getErrorMessage} from '../../utils/errorMessages';
 import {formatCount} from '../../utils/text';
 
 function getSubmitLabel(pickCount, isSubmitted) {
@@ -26,17 +26,15 @@ function getSubmitLabel(pickCount, isSubmitted) {
 export default function PicksFooter({picks}) {
   const {pickedIds, hasChanges} = useDraftPicks(picks);
   const submitPicks = useSubmitPicks(picks.event.id);
+  const errorMessage = useMutationErrorMessage(submitPicks.error);
   const leaveConfirmation = useLeaveConfirmation(hasChanges);
   const isSubmitted = picks.submittedAt !== null && !hasChanges;
   const closingTime = formatWeekdayTime(picks.closesAt, picks.event.timeZone);
 
   return (
     <Footer>
-      {submitPicks.isError ? (
-        <ErrorText
-          message={getErrorMessage(submitPicks.error)}
-          style={styles.error}
-        />
+      {errorMessage ? (
+        <ErrorText message={errorMessage} style={styles.error} />
       ) : (
         <View style={styles.privacyNote}>
           <Icon name="lock-closed-outline" size={14} color="textSecondary" />
