@@ -11,7 +11,7 @@ from starlette.types import ASGIApp
 from wellmet.api import create_api
 from wellmet.chat.sockets import add_chat_handlers
 from wellmet.core.context import Adapters, AppContext
-from wellmet.core.jobs import create_scheduler
+from wellmet.core.jobs import schedule_jobs
 from wellmet.core.settings import Settings
 from wellmet.jobs import JOBS
 from wellmet.notifications.sockets import add_notification_handlers
@@ -30,10 +30,8 @@ def create_app(settings: Settings, adapters: Adapters) -> ASGIApp:
     async def lifespan(api: FastAPI) -> AsyncIterator[None]:
         listener_task = asyncio.create_task(hub.listener.listen_forever())
         await hub.listener.has_connected.wait()
-        scheduler = create_scheduler(context, JOBS)
-        scheduler.start()
-        yield
-        scheduler.shutdown()
+        async with schedule_jobs(context, JOBS):
+            yield
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await hub.server.shutdown()

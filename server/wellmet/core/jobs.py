@@ -1,29 +1,54 @@
 """Periodic jobs. Every process runs every job, so each must be an idempotent sweep."""
 
-from collections.abc import Awaitable, Callable, Iterable
+import asyncio
+from collections.abc import AsyncIterator, Callable, Coroutine, Iterable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from typing import Any
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from wellmet.core.context import AppContext
 
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
 
 @dataclass(frozen=True)
 class Job:
-    run: Callable[[AppContext], Awaitable[None]]
+    run: Callable[[AppContext], Coroutine[Any, Any, None]]
     interval_seconds: int
 
 
-def create_scheduler(context: AppContext, jobs: Iterable[Job]) -> AsyncIOScheduler:
-    """Schedule each job to run at start-up and then at its interval, however late it is."""
+@asynccontextmanager
+async def schedule_jobs(context: AppContext, jobs: Iterable[Job]) -> AsyncIterator[None]:
+    """Run each job at once and then at its interval, however late it is.
+
+    On exit, running jobs get SHUTDOWN_TIMEOUT_SECONDS to finish before they are cancelled.
+    """
+    running_tasks: set[asyncio.Task[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        task = asyncio.create_task(job.run(context))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
         scheduler.add_job(
-            job.run,
+            run_job,
             "interval",
-            args=[context],
+            args=[job],
+            name=job.run.__name__,
             seconds=job.interval_seconds,
             next_run_time=datetime.now(UTC),
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.pause()
+        if running_tasks:
+            await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        scheduler.shutdown()
