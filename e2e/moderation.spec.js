@@ -1,11 +1,7 @@
-import {
-  createChatReport,
-  openHostSection,
-  signInAsStaff,
-} from './support/moderation';
+import {getEarlyWindow} from './support/booking';
+import {signInAsStaff} from './support/hosting';
+import {createChatReport, openHostSection} from './support/moderation';
 import {expect, test} from './support/test';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function openReport(app) {
   await signInAsStaff(app);
@@ -79,9 +75,7 @@ test('granted early access lets a member buy in the early window', async ({
   server,
 }) => {
   const member = await server.callFactory('create_attendee');
-  const event = await server.callFactory('create_event', {
-    publicSaleFrom: new Date(Date.now() + DAY_MS).toISOString(),
-  });
+  const event = await server.callFactory('create_event', getEarlyWindow());
   await openMember(app, 'may');
 
   await page.getByRole('switch', {name: 'Early access'}).click();

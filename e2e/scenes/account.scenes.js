@@ -1,9 +1,10 @@
+import {signInAsStaff} from '../support/hosting';
 import {
   createChat,
   createFutureTickets,
   LONGEST_PROFILE,
-  signInAsStaff,
 } from '../support/moderation';
+import {defineQueryStateScenes} from '../support/queryStateScenes';
 import {scene} from '../support/scenes';
 
 async function openAccount(app, profile) {
@@ -20,11 +21,6 @@ async function openDeletion(app) {
   await createFutureTickets(app.server, user);
   await app.signIn(user.email);
   await app.openScreen('DeleteAccount');
-}
-
-async function openDocument(page, name) {
-  await page.goto('/');
-  await page.getByRole('link', {name}).click();
 }
 
 scene('account', async ({app, page, capture}) => {
@@ -70,20 +66,9 @@ scene('safety advice', async ({app, page, capture}) => {
 });
 
 scene('legal terms', async ({page, capture}) => {
-  await openDocument(page, 'Terms');
+  await page.goto('/');
+  await page.getByRole('link', {name: 'Terms'}).click();
   await capture(page.getByRole('heading', {name: 'Terms of use'}));
-});
-
-scene('legal loading', async ({app, page, capture}) => {
-  await app.stallRequests('GET /legal-documents/:documentId');
-  await openDocument(page, 'Privacy notice');
-  await capture(page.getByRole('progressbar'));
-});
-
-scene('legal failure', async ({app, page, capture}) => {
-  await app.failRequests('GET /legal-documents/:documentId');
-  await openDocument(page, 'Privacy notice');
-  await capture(app.getButton('Try again'));
 });
 
 scene('legal public page', async ({page, server, capture}) => {
@@ -110,21 +95,14 @@ scene('deletion last staff', async ({app, capture}) => {
   await capture(app.getButton('Delete my account'));
 });
 
-scene('deletion offline', async ({app, page, capture}) => {
-  await openAccount(app);
-  await app.goOffline();
-  await app.pressButton('Delete account');
-  await capture(page.getByRole('heading', {name: "You're offline"}));
+defineQueryStateScenes('legal', {
+  route: 'GET /legal-documents/:documentId',
+  signIn: openAccount,
+  open: app => app.pressButton('Terms and privacy'),
 });
 
-scene('deletion loading', async ({app, page, capture}) => {
-  await app.stallRequests('GET /me/deletion-preview');
-  await openDeletion(app);
-  await capture(page.getByRole('progressbar'));
-});
-
-scene('deletion failure', async ({app, capture}) => {
-  await app.failRequests('GET /me/deletion-preview');
-  await openDeletion(app);
-  await capture(app.getButton('Try again'));
+defineQueryStateScenes('deletion', {
+  route: 'GET /me/deletion-preview',
+  signIn: openAccount,
+  open: app => app.pressButton('Delete account'),
 });

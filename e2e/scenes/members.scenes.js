@@ -1,10 +1,11 @@
+import {signInAsStaff} from '../support/hosting';
 import {
   createChatReport,
   createFutureTickets,
   LONGEST_PROFILE,
   openHostSection,
-  signInAsStaff,
 } from '../support/moderation';
+import {defineQueryStateScenes} from '../support/queryStateScenes';
 import {scene} from '../support/scenes';
 
 async function openMembers(app) {
@@ -20,13 +21,7 @@ async function openMember(app, member) {
 async function openReportedMember(app) {
   const {reported} = await createChatReport(app.server);
   await createFutureTickets(app.server, reported);
-  const staff = await signInAsStaff(app);
-  await app.server.sendRequestAs(
-    staff.email,
-    `PATCH /staff/users/${reported.id}`,
-    {earlyAccess: true},
-  );
-  await app.openScreen('MemberDetail', {userId: reported.id});
+  await openMember(app, reported);
 }
 
 scene('list', async ({app, page, server, capture}) => {
@@ -34,25 +29,13 @@ scene('list', async ({app, page, server, capture}) => {
   await server.callFactory('create_attendee', LONGEST_PROFILE);
   await server.callFactory('create_user', {email: 'sam@example.com'});
   await openMembers(app);
-  await capture(page.getByText('hannah@example.com'));
+  await capture(page.getByText('maya@example.com'));
 });
 
 scene('list no results', async ({app, page, capture}) => {
   await openMembers(app);
   await page.getByRole('searchbox', {name: 'Search members'}).fill('Xavier');
   await capture(page.getByText('No members found'));
-});
-
-scene('list loading', async ({app, page, capture}) => {
-  await app.stallRequests('GET /staff/users');
-  await openMembers(app);
-  await capture(page.getByRole('progressbar'));
-});
-
-scene('list failure', async ({app, capture}) => {
-  await app.failRequests('GET /staff/users');
-  await openMembers(app);
-  await capture(app.getButton('Try again'));
 });
 
 scene('detail', async ({app, page, capture}) => {
@@ -62,6 +45,7 @@ scene('detail', async ({app, page, capture}) => {
 
 scene('detail audit log', async ({app, page, capture}) => {
   await openReportedMember(app);
+  await page.getByRole('switch', {name: 'Early access'}).click();
   await capture(page.getByText('Early access given'));
 });
 
@@ -87,8 +71,14 @@ scene('detail no profile offline', async ({app, page, server, capture}) => {
   await capture(page.getByText('No profile yet'));
 });
 
-scene('detail loading', async ({app, page, server, capture}) => {
-  await app.stallRequests('GET /staff/users/:userId');
-  await openMember(app, await server.callFactory('create_user'));
-  await capture(page.getByRole('progressbar'));
+defineQueryStateScenes('list', {
+  route: 'GET /staff/users',
+  signIn: signInAsStaff,
+  open: app => openHostSection(app, 'Members'),
+});
+
+defineQueryStateScenes('detail', {
+  route: 'GET /staff/users/:userId',
+  signIn: signInAsStaff,
+  open: app => app.openScreen('MemberDetail', {userId: 'user-1'}),
 });

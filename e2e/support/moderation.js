@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import {getInstantInHours} from './booking';
 
 const REPORTED_THREAD = [
   'Great to meet you. Drink tomorrow?',
@@ -59,7 +59,7 @@ export async function createFutureTickets(server, user) {
       title: 'Canal Loop 5k',
       type: 'run_club',
       pricePence: 500,
-      startsAt: new Date(Date.now() + 30 * HOUR_MS).toISOString(),
+      startsAt: getInstantInHours(30),
     }),
   ];
   for (const event of events) {
@@ -68,16 +68,6 @@ export async function createFutureTickets(server, user) {
       userId: user.id,
     });
   }
-}
-
-export async function signInAsStaff(app) {
-  const staff = await app.server.callFactory('create_attendee', {
-    firstName: 'Hannah',
-    email: 'hannah@example.com',
-    role: 'staff',
-  });
-  await app.signIn(staff.email);
-  return staff;
 }
 
 /** `name` is 'Reports' or 'Members'. */
