@@ -1,17 +1,16 @@
 import {getEarlyWindow} from './support/booking';
 import {signInAsStaff} from './support/hosting';
-import {createChatReport, openHostSection} from './support/moderation';
+import {
+  chooseResolution,
+  createChatReport,
+  openHostSection,
+} from './support/moderation';
 import {expect, test} from './support/test';
 
 async function openReport(app) {
   await signInAsStaff(app);
   await openHostSection(app, 'Reports, 1');
   await app.pressButton('Tom, Harassment');
-}
-
-async function chooseResolution(app, name) {
-  await app.pressButton('Resolve report');
-  await app.page.getByRole('button', {name}).click();
 }
 
 async function openMember(app, search) {

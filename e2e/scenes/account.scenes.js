@@ -25,6 +25,7 @@ async function openDeletion(app) {
 
 scene('account', async ({app, page, capture}) => {
   await openAccount(app, {earlyAccess: true});
+  await app.pressButton('Turn on notifications');
   await capture(page.getByText('You have early access'));
 });
 

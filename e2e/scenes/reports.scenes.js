@@ -1,5 +1,6 @@
 import {signInAsStaff} from '../support/hosting';
 import {
+  chooseResolution,
   createChat,
   createChatReport,
   LONGEST_PROFILE,
@@ -30,8 +31,7 @@ async function openReport(app, options) {
 
 async function openResolution(app, name) {
   await openReport(app);
-  await app.pressButton('Resolve report');
-  await app.page.getByRole('dialog').getByRole('button', {name}).click();
+  await chooseResolution(app, name);
 }
 
 scene('chat report sheet', async ({app, page, capture}) => {
@@ -118,6 +118,27 @@ scene('resolve menu', async ({app, page, capture}) => {
 
 scene('resolve remove photo', async ({app, capture}) => {
   await openResolution(app, 'Remove a photo');
+  await capture(app.getButton('Remove'));
+});
+
+scene('resolve choose photo', async ({app, page, server, capture}) => {
+  const {report, reported} = await createChatReport(server);
+  const photoIds = [...reported.photoIds];
+  while (photoIds.length < 4) {
+    const photo = await server.callFactory('create_photo', {
+      ownerId: reported.id,
+    });
+    photoIds.push(photo.id);
+  }
+  await server.sendRequestAs(reported.email, 'PUT /me/profile', {
+    ...reported,
+    photoIds,
+    hasMatchingConsent: true,
+  });
+  await signInAsStaff(app);
+  await app.openScreen('ReportDetail', {reportId: report.id});
+  await chooseResolution(app, 'Remove a photo');
+  await page.getByRole('radio', {name: 'Photo 2'}).click();
   await capture(app.getButton('Remove'));
 });
 

@@ -75,3 +75,8 @@ export async function openHostSection(app, name) {
   await app.openTab('Host');
   await app.page.getByRole('tab', {name}).click();
 }
+
+export async function chooseResolution(app, name) {
+  await app.pressButton('Resolve report');
+  await app.page.getByRole('button', {name}).click();
+}

@@ -1,7 +1,9 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
-from wellmet.cli import grant_staff, main
+from wellmet.cli import delete_account, grant_staff, main
 from wellmet.users.models import Role, User
 
 
@@ -30,3 +32,25 @@ def test_malformed_address_is_refused(monkeypatch, capsys):
         main()
 
     assert "email='host' is invalid" in capsys.readouterr().err
+
+
+async def test_delete_account_erases_the_account_of_an_address(client, factory):
+    await delete_account(client.user.email)
+
+    user = await factory.reload_row(client.user)
+    assert (user.email, user.first_name) == (None, None)
+
+
+@pytest.mark.usefixtures("database")
+async def test_delete_account_exits_naming_an_unknown_address(monkeypatch):
+    monkeypatch.setattr("sys.argv", ["cli", "delete-account", "Nobody@example.com"])
+
+    def run_command():
+        with pytest.raises(SystemExit) as exit_info:
+            main()
+        return exit_info.value.code
+
+    # main starts its own event loop.
+    message = await asyncio.to_thread(run_command)
+
+    assert message == "not_found: no account has email='nobody@example.com'"

@@ -27,7 +27,7 @@ function renderPreview(overrides) {
 defineQueryStateTests({
   route: ROUTE,
   response: EMPTY_PREVIEW,
-  text: 'No upcoming tickets',
+  expectedText: 'No upcoming tickets',
   render: () => renderScreen(<DeleteAccountScreen />),
 });
 

@@ -26,8 +26,9 @@ function renderTerms() {
 defineQueryStateTests({
   route: 'GET /legal-documents/terms',
   response: TERMS,
-  text: 'Terms of use',
+  expectedText: 'Terms of use',
   render: renderTerms,
+  isRefreshable: false,
 });
 
 test('shows the whole document to a signed-out user', async () => {

@@ -44,7 +44,7 @@ async function pressSwitch(name) {
 defineQueryStateTests({
   route: ROUTE,
   response: buildMember(),
-  text: 'Tom, 31',
+  expectedText: 'Tom, 31',
   render: renderDetail,
 });
 

@@ -22,7 +22,7 @@ function renderMember(overrides) {
 defineQueryStateTests({
   route: ROUTE,
   response: buildPage([buildMember()]),
-  text: 'tom@example.com',
+  expectedText: 'tom@example.com',
   render: () => renderScreen(<MemberList />),
 });
 

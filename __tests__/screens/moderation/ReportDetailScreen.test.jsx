@@ -51,7 +51,7 @@ async function chooseResolution(name) {
 defineQueryStateTests({
   route: ROUTE,
   response: buildReport(),
-  text: '“He asked where I work”',
+  expectedText: '“He asked where I work”',
   render: renderDetail,
 });
 

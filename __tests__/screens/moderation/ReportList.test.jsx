@@ -18,7 +18,7 @@ const ROUTE = 'GET /staff/reports';
 defineQueryStateTests({
   route: ROUTE,
   response: buildPage([buildReport()]),
-  text: 'Reported by Zara',
+  expectedText: 'Reported by Zara',
   render: () => renderScreen(<ReportList />),
 });
 

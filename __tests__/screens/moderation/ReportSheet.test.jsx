@@ -35,12 +35,13 @@ async function fillReport(note, source = {matchId: 'match-1'}) {
   return onReported;
 }
 
-test('cannot be sent without a reason', async () => {
+test('asks for a reason instead of sending without one', async () => {
   await renderScreen(<SheetOwner matchId="match-1" />);
 
-  expect(
-    await screen.findByRole('button', {name: 'Report and block'}),
-  ).toBeDisabled();
+  await pressButton('Report and block');
+
+  expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('POST /reports')).toEqual([]);
 });
 
 test('says that staff will read a reported chat', async () => {

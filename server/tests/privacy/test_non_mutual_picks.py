@@ -3,11 +3,11 @@
 from typing import NamedTuple
 
 import pytest
-from tests.fakes.push_sender import FakePushSender
 
 from dev.databases import delete_all_rows
 from dev.jobs import run_all_jobs
 from tests.fakes.clock import START_TIME
+from tests.fakes.push_sender import FakePushSender
 from tests.support.transcript import Transcript
 from wellmet.users.models import Gender
 

@@ -30,7 +30,7 @@ function EarlyAccessCard({hasEarlyAccess}) {
     <RowGroup>
       <ListRow
         title="No early access yet"
-        subtitle="The organisers invite members to it"
+        subtitle="It's by invitation from the hosts"
         icon="flash-outline"
       />
     </RowGroup>

@@ -49,7 +49,7 @@ function DeletionContent({preview, onRefresh}) {
             icon="alert"
             tone="error"
             title="This can't be undone"
-            message="Here's what happens when you go."
+            message="Here's what will happen"
           />
         )}
         <DeletionConsequences preview={preview} />

@@ -6,7 +6,7 @@ import {showErrorToast, showSuccessToast} from '../../utils/toast';
 
 const ROLE_DIALOGS = {
   staff: {
-    title: 'Make them staff?',
+    title: 'Add to your staff?',
     message:
       "They'll be able to run events, make refunds, read reports and manage every member.",
     confirmLabel: 'Make staff',
@@ -39,7 +39,7 @@ function EarlyAccessRow({member}) {
   return (
     <ToggleRow
       title="Early access"
-      subtitle="Buys before tickets open to all"
+      subtitle="Can buy tickets early"
       icon="flash-outline"
       value={
         updateMember.isPending
@@ -67,7 +67,7 @@ function StaffRoleRow({member}) {
     <>
       <ToggleRow
         title="Staff"
-        subtitle="Runs events and reads reports"
+        subtitle="Can use the Host tab"
         icon="clipboard-outline"
         value={member.role === 'staff'}
         onValueChange={handleChange}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Avatar,
+  ListRow,
   ListSkeleton,
   NoticeCard,
   PatternHeader,
@@ -9,7 +10,6 @@ import {
   RowGroup,
   Screen,
   ScrollContent,
-  Section,
   StatFigure,
 } from '../../components';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -19,29 +19,30 @@ import {formatFullDate} from '../../utils/dateTime';
 import AuditLog from './AuditLog';
 import MemberAccess from './MemberAccess';
 import MemberSuspension from './MemberSuspension';
-import ProfileContent from './ProfileContent';
+import ProfileSection from './ProfileSection';
 import ReportHistory from './ReportHistory';
 
 function MemberCard({member}) {
-  const joined = `Joined ${formatFullDate(member.createdAt)}`;
   return (
     <RowGroup>
       <View style={styles.identity}>
-        <Avatar uri={member.thumbnailUrl} name={member.firstName} size={72} />
+        <Avatar uri={member.thumbnailUrl} name={member.firstName} size={64} />
         <View style={styles.identityText}>
           <AppText role="heading" variant="title">
             {member.firstName
               ? `${member.firstName}, ${member.age}`
               : 'No profile yet'}
           </AppText>
-          <AppText variant="caption" color="textSecondary" selectable>
-            {member.email}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {member.city ? `${member.city} · ${joined}` : joined}
-          </AppText>
+          {member.city && (
+            <AppText color="textSecondary">{member.city}</AppText>
+          )}
         </View>
       </View>
+      <ListRow
+        title={member.email}
+        subtitle={`Joined ${formatFullDate(member.createdAt)}`}
+        icon="mail-outline"
+      />
       <View style={styles.figures}>
         <StatFigure value={member.attendedEventCount} label="Attended" />
         <StatFigure value={member.upcomingTicketCount} label="Upcoming" />
@@ -69,13 +70,7 @@ function MemberContent({member}) {
       <MemberCard member={member} />
       <MemberAccess member={member} />
       {member.id !== currentUser.id && <MemberSuspension member={member} />}
-      {member.firstName && (
-        <Section title="Profile">
-          <RowGroup>
-            <ProfileContent member={member} />
-          </RowGroup>
-        </Section>
-      )}
+      <ProfileSection member={member} />
       <ReportHistory
         title="Reports"
         reports={member.reports}

@@ -34,7 +34,7 @@ function SearchResults({search}) {
           icon="people-outline"
           badgeIcon="search"
           title="No members found"
-          message="Try the start of their first name or e-mail address."
+          message="Try the first few letters of their name or e-mail address."
         />
       }
       contentContainerStyle={styles.list}

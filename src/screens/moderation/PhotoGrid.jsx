@@ -6,8 +6,8 @@ function Photo({photo, label}) {
   return <Image source={{uri: photo.url}} alt={label} style={styles.photo} />;
 }
 
-/** With `onSelect`, the photos are a radio group. */
-export default function PhotoGrid({photos, selectedId, onSelect}) {
+/** With `onSelect`, the photos are a radio group. `children` fill the rest of the last row. */
+export default function PhotoGrid({photos, selectedId, onSelect, children}) {
   return (
     <View style={[styles.grid, onSelect && styles.centered]}>
       {photos.map((photo, index) => (
@@ -30,6 +30,9 @@ export default function PhotoGrid({photos, selectedId, onSelect}) {
           )}
         </View>
       ))}
+      {children && (
+        <View style={[styles.cell, styles.lastCell]}>{children}</View>
+      )}
     </View>
   );
 }
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
   },
   centered: {justifyContent: 'center', marginTop: spacing.xs},
   cell: {width: '50%', padding: spacing.xs},
+  lastCell: {flexGrow: 1, justifyContent: 'center'},
   photo: {
     width: '100%',
     aspectRatio: 1,

@@ -18,7 +18,7 @@ import {spacing} from '../../theme';
 import {formatDate, formatDateTime} from '../../utils/dateTime';
 import EvidenceThread from './EvidenceThread';
 import MemberRow from './MemberRow';
-import ProfileContent from './ProfileContent';
+import ProfileSection from './ProfileSection';
 import ReportActions from './ReportActions';
 import ReportHistory from './ReportHistory';
 import {
@@ -78,9 +78,6 @@ function ReportContent({report}) {
         <Section title="About">
           <RowGroup>
             <MemberRow member={report.reported} />
-            {!report.reported.isDeleted && (
-              <ProfileContent member={report.reported} />
-            )}
           </RowGroup>
         </Section>
         <Section title="Reported by">
@@ -89,10 +86,11 @@ function ReportContent({report}) {
           </RowGroup>
         </Section>
         {report.hasThread && <EvidenceThread report={report} />}
+        <ProfileSection member={report.reported} />
         <ReportHistory
           title="Other reports"
           reports={report.otherReports}
-          emptyMessage="There are no other reports about them."
+          emptyMessage="This is the only one about them."
         />
       </ScrollContent>
       <ReportActions report={report} />

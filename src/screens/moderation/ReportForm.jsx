@@ -1,9 +1,7 @@
-import {FormikProvider, useFormik} from 'formik';
-import {useEffect} from 'react';
-import {object} from 'yup';
+import {Formik} from 'formik';
+import {object, string} from 'yup';
 import {
   AppText,
-  Button,
   ErrorText,
   FormField,
   RadioRow,
@@ -13,67 +11,61 @@ import {createTextSchema} from '../../utils/validation';
 import {REPORT_REASONS} from './reportLabels';
 
 const MAX_NOTE_LENGTH = 1000;
-const EMPTY_DRAFT = {reason: null, note: ''};
+const EMPTY_DRAFT = {reason: '', note: ''};
 
-const reportSchema = object({note: createTextSchema(MAX_NOTE_LENGTH)});
+const reportSchema = object({
+  reason: string().required('Choose a reason'),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+});
 
-function ReasonField({value, onChange}) {
+function ReasonField({value, error, onChange}) {
   return (
-    <RowGroup role="radiogroup" aria-label="Reason">
-      {Object.entries(REPORT_REASONS).map(
-        ([reason, {title, description, icon}]) => (
-          <RadioRow
-            key={reason}
-            title={title}
-            subtitle={description}
-            icon={icon}
-            isSelected={reason === value}
-            onPress={() => onChange(reason)}
-          />
-        ),
-      )}
-    </RowGroup>
+    <>
+      <ErrorText message={error} />
+      <RowGroup role="radiogroup" aria-label="Reason">
+        {Object.entries(REPORT_REASONS).map(
+          ([reason, {title, description, icon}]) => (
+            <RadioRow
+              key={reason}
+              title={title}
+              subtitle={description}
+              icon={icon}
+              isSelected={reason === value}
+              onPress={() => onChange(reason)}
+            />
+          ),
+        )}
+      </RowGroup>
+    </>
   );
 }
 
 export default function ReportForm({
+  ref,
   draft = EMPTY_DRAFT,
   hasThread,
-  onDraftChange,
   onSubmit,
 }) {
-  const formik = useFormik({
-    initialValues: draft,
-    validationSchema: reportSchema,
-    onSubmit,
-  });
-
-  useEffect(() => {
-    onDraftChange(formik.values);
-  }, [formik.values, onDraftChange]);
-
   return (
-    <FormikProvider value={formik}>
-      <FormField name="reason" component={ReasonField} />
-      <FormField
-        name="note"
-        label="What happened?"
-        labelNote="optional"
-        maxCount={MAX_NOTE_LENGTH}
-        multiline
-      />
-      <AppText variant="caption" color="textSecondary">
-        Reporting also blocks them. We never say who reported them.
-        {hasThread && ' The organisers will be able to read this chat.'}
-      </AppText>
-      <ErrorText message={formik.status} />
-      <Button
-        label="Report and block"
-        variant="destructive"
-        isDisabled={!formik.values.reason}
-        isLoading={formik.isSubmitting}
-        onPress={formik.submitForm}
-      />
-    </FormikProvider>
+    <Formik
+      innerRef={ref}
+      initialValues={draft}
+      validationSchema={reportSchema}
+      onSubmit={onSubmit}>
+      <>
+        <AppText variant="caption" color="textSecondary">
+          We never tell them who sent a report.
+          {hasThread && ' The organisers will be able to read this chat.'}
+        </AppText>
+        <FormField name="reason" component={ReasonField} />
+        <FormField
+          name="note"
+          label="What happened?"
+          labelNote="optional"
+          maxCount={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </>
+    </Formik>
   );
 }

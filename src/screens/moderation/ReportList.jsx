@@ -22,7 +22,7 @@ const VIEWS = {
       badgeIcon: 'checkmark',
       badgeTone: 'success',
       title: 'No open reports',
-      message: "We'll notify you as soon as someone sends one.",
+      message: "We'll tell you when one arrives.",
     },
   },
   resolved: {

@@ -1,7 +1,8 @@
 import {useRef} from 'react';
-import {BottomSheet} from '../../components';
+import {BottomSheet, Button, ErrorText} from '../../components';
+import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {useCreateReport} from '../../hooks/useReports';
-import {showSubmitError} from '../../utils/errorMessages';
+import {getFieldErrors} from '../../utils/errorMessages';
 import {showSuccessToast} from '../../utils/toast';
 import ReportForm from './ReportForm';
 
@@ -15,10 +16,12 @@ export default function ReportSheet({
   onReported,
 }) {
   const createReport = useCreateReport();
+  const errorMessage = useMutationErrorMessage(createReport.error);
+  const formRef = useRef(null);
   // Closing the sheet unmounts the form, and a stray tap on the backdrop must not lose a note.
   const draftsByPersonId = useRef(new Map()).current;
 
-  async function handleSubmit(values, formikHelpers) {
+  async function handleSubmit(values, {setErrors}) {
     try {
       await createReport.mutateAsync({
         ...values,
@@ -27,23 +30,43 @@ export default function ReportSheet({
         eventId,
       });
     } catch (error) {
-      showSubmitError(error, formikHelpers);
+      setErrors(getFieldErrors(error));
       return;
     }
     showSuccessToast(`Report sent. ${person.firstName} is blocked.`);
     onReported();
   }
 
+  // The sheet stays open during the request, so that a failure is seen.
+  function handleClose() {
+    if (!createReport.isPending) {
+      draftsByPersonId.set(person.id, formRef.current?.values);
+      createReport.reset();
+      onClose();
+    }
+  }
+
   return (
     <BottomSheet
       isVisible={isVisible}
       title={`Report ${person.firstName}`}
-      onClose={onClose}>
+      onClose={handleClose}
+      footer={
+        <>
+          <ErrorText message={errorMessage} />
+          <Button
+            label="Report and block"
+            variant="destructive"
+            isLoading={createReport.isPending}
+            onPress={() => formRef.current.submitForm()}
+          />
+        </>
+      }>
       <ReportForm
         key={person.id}
+        ref={formRef}
         draft={draftsByPersonId.get(person.id)}
         hasThread={Boolean(matchId)}
-        onDraftChange={draft => draftsByPersonId.set(person.id, draft)}
         onSubmit={handleSubmit}
       />
     </BottomSheet>

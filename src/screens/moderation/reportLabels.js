@@ -1,22 +1,22 @@
 export const REPORT_REASONS = {
   harassment: {
     title: 'Harassment',
-    description: 'Threats, pressure or unwanted contact',
+    description: 'Threats or pressure',
     icon: 'hand-left-outline',
   },
   fake: {
     title: 'Fake profile',
-    description: 'Not who they say they are, or a scam',
+    description: 'An impostor or a scam',
     icon: 'person-remove-outline',
   },
   offensive: {
     title: 'Offensive content',
-    description: 'Hateful or explicit words or photos',
+    description: 'Hateful or explicit',
     icon: 'eye-off-outline',
   },
   other: {
     title: 'Something else',
-    description: "Anything that didn't feel right",
+    description: "It just didn't feel right",
     icon: 'ellipsis-horizontal-circle-outline',
   },
 };

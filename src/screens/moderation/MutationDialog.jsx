@@ -1,1 +1,0 @@
-export {MutationDialog as default} from '../../components';
