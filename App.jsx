@@ -1,5 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {OverlayBackground} from './src/components';
 import AppProviders from './src/context/AppProviders';
 import {subscribeToLinks} from './src/navigation/linking';
 import {navigationRef, openPendingRoute} from './src/navigation/navigationRef';
@@ -40,15 +41,17 @@ export default function App({adapters}) {
 
   return (
     <AppProviders adapters={adapters} queryClient={queryClient} store={store}>
-      <ErrorBoundary>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={navigationTheme}
-          onReady={openPendingRoute}
-          onStateChange={openPendingRoute}>
-          <RootStack />
-        </NavigationContainer>
-      </ErrorBoundary>
+      <OverlayBackground>
+        <ErrorBoundary>
+          <NavigationContainer
+            ref={navigationRef}
+            theme={navigationTheme}
+            onReady={openPendingRoute}
+            onStateChange={openPendingRoute}>
+            <RootStack />
+          </NavigationContainer>
+        </ErrorBoundary>
+      </OverlayBackground>
     </AppProviders>
   );
 }
