@@ -10,7 +10,7 @@ const {host} = parseArgs({
 console.log(`
   Preview  http://localhost:5173
   API      http://${host}:8000
-  Metro    http://localhost:8081
+  Metro    http://${host}:8081
 `);
 
 const {result} = concurrently(

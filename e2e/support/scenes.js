@@ -37,7 +37,7 @@ export const scene = test.extend({
   ],
 
   capture: async ({page, capturedFeatures}, provideFixture, testInfo) => {
-    const featureName = path.basename(testInfo.file, '.scenes.js');
+    const featureName = path.basename(testInfo.titlePath[0], '.scenes.js');
     const fileName = `${testInfo.title.replace(/\W+/g, '-')}.png`;
 
     await provideFixture(async locator => {
