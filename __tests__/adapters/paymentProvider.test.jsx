@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import {Modal, Platform} from 'react-native';
 import {WebView} from 'react-native-webview';
 
 import {createPaymentProvider} from '../../src/adapters/payment/createPaymentProvider';
@@ -94,6 +95,24 @@ test('closes the sheet when Checkout dismisses it', async () => {
 
   expect(onResult).toHaveBeenCalledWith('dismissed');
   expect(screen.queryByText('Secure payment')).toBeNull();
+});
+
+test('cancels on Android Back and not on an iOS pull-down', async () => {
+  const {onResult} = await openSheet();
+
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+
+  expect(onResult.mock.calls).toEqual(
+    Platform.select({android: [['cancelled']], ios: []}),
+  );
+});
+
+test('resolves as dismissed when Checkout unmounts', async () => {
+  const {onResult} = await openSheet();
+
+  await screen.rerenderAsync(<></>);
+
+  expect(onResult).toHaveBeenCalledWith('dismissed');
 });
 
 test('reloads the page after a load failure', async () => {

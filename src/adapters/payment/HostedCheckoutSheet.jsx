@@ -79,12 +79,19 @@ export default function HostedCheckoutSheet({intent, isVisible, onFinish}) {
     onFinish('cancelled');
   }
 
+  // iOS requests a close when the page is pulled down, which must not release the seat.
+  function handleSystemClose() {
+    if (Platform.OS === 'android') {
+      handleClose();
+    }
+  }
+
   return (
     <Modal
       visible={isVisible}
       animationType="slide"
       presentationStyle="pageSheet"
-      onRequestClose={handleClose}>
+      onRequestClose={handleSystemClose}>
       {/* A modal is a separate native window with its own insets. */}
       <SafeAreaProvider>
         <SafeAreaView style={styles.sheet}>

@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {useEffect, useSyncExternalStore} from 'react';
 
 import {createPaymentIntent} from '../../services/paymentsApi';
 
@@ -46,11 +46,18 @@ export function createPaymentProvider(PaymentSheet) {
     updateState({resolveConfirmation: null});
   }
 
+  function dismiss() {
+    closeSheet('dismissed');
+  }
+
   function Sheet() {
     const {intent, resolveConfirmation} = useSyncExternalStore(
       subscribeToState,
       () => state,
     );
+    // Otherwise the next Checkout screen would open with this intent's page.
+    useEffect(() => dismiss, []);
+
     if (intent === null) {
       return null;
     }
@@ -64,5 +71,5 @@ export function createPaymentProvider(PaymentSheet) {
     );
   }
 
-  return {createIntent, confirm, dismiss: () => closeSheet('dismissed'), Sheet};
+  return {createIntent, confirm, dismiss, Sheet};
 }
