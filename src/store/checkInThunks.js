@@ -52,7 +52,7 @@ function invalidateAttendance(queryClient) {
 
 /**
  * Checks a ticket in at the server or, without a response, in the saved roster.
- * Resolves to {outcome, entry}: `outcome` is 'checked_in' or the reason for a refusal.
+ * Resolves to {outcome: 'checked_in', entry}, or to the refusal's code as `outcome`.
  */
 export function checkInTicket({eventId, code}) {
   return async (dispatch, getState, {queryClient}) => {
@@ -82,7 +82,7 @@ export function checkInTicket({eventId, code}) {
         return {outcome: 'checked_in', entry};
       } catch (error) {
         if (!isTransientError(error)) {
-          return {outcome: error.code, entry: findSavedEntry()};
+          return {outcome: error.code};
         }
       } finally {
         invalidateAttendance(queryClient);
@@ -94,7 +94,7 @@ export function checkInTicket({eventId, code}) {
       return {outcome: 'not_in_saved_roster'};
     }
     if (entry.checkedInAt) {
-      return {outcome: 'already_checked_in', entry};
+      return {outcome: 'already_checked_in'};
     }
     // The key is reused, so the server recognises a scan whose response was lost.
     dispatch(scanQueued({...scan, firstName: entry.firstName}));

@@ -69,6 +69,16 @@ async def test_roster_of_a_closed_event_is_empty(factory, staff_client, status):
     assert (roster["isClosed"], roster["items"]) == (True, [])
 
 
+async def test_roster_omits_thumbnails_past_the_limit(factory, event, staff_client, monkeypatch):
+    monkeypatch.setattr("wellmet.check_ins.roster.MAX_THUMBNAIL_COUNT", 1)
+    await factory.create_paid_booking(event=event)
+    await factory.create_paid_booking(event=event)
+
+    roster = await fetch_roster(staff_client, event)
+
+    assert [bool(entry["thumbnailUrl"]) for entry in roster["items"]] == [True, False]
+
+
 async def test_later_ticket_gets_the_next_badge_number(factory, event, booking, staff_client):
     await fetch_roster(staff_client, event)
     later_booking = await factory.create_paid_booking(event=event)

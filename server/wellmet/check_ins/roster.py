@@ -20,6 +20,9 @@ from wellmet.photos.urls import build_thumbnail_url
 from wellmet.users.age import calculate_age
 from wellmet.users.models import User
 
+# Signed URLs double an entry's size, and Android cannot read a saved value of over 2 MB.
+MAX_THUMBNAIL_COUNT = 1500
+
 _SELECT_ROSTER = (
     select(
         Booking.id,
@@ -47,6 +50,9 @@ async def build_roster(context: AppContext, event_id: UUID) -> Roster:
         event = await get_event(session, event_id)
     rows = [] if is_check_in_closed(event) else await _fetch_numbered_rows(context, event)
     entries = [_build_entry(context, event, row) for row in rows]
+    entries.sort(key=lambda entry: (normalize_search_text(entry.first_name), entry.code))
+    for entry in entries[MAX_THUMBNAIL_COUNT:]:
+        entry.thumbnail_url = None
     opens_at, _ = get_event_day(event)
     return Roster(
         event_id=event.id,
@@ -55,9 +61,7 @@ async def build_roster(context: AppContext, event_id: UUID) -> Roster:
         check_in_opens_at=opens_at,
         pick_deadline=event.ends_at + PICK_WINDOW,
         is_closed=is_check_in_closed(event),
-        items=sorted(
-            entries, key=lambda entry: (normalize_search_text(entry.first_name), entry.code)
-        ),
+        items=entries,
     )
 
 

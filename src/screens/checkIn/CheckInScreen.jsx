@@ -30,8 +30,9 @@ export default function CheckInScreen({route, navigation}) {
   const outcome = checkIn.data?.outcome;
   // The refreshed roster has the time of a check-in made on another phone.
   const scannedEntry =
-    entries.find(entry => entry.code === checkIn.variables) ??
-    checkIn.data?.entry;
+    outcome === 'already_checked_in'
+      ? entries.find(entry => entry.code === checkIn.variables)
+      : checkIn.data?.entry;
   const isTypedCodeUnknown =
     checkIn.variables === typedCode &&
     ['unknown_code', 'not_in_saved_roster'].includes(outcome);
