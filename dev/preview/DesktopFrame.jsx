@@ -11,6 +11,7 @@ const TEST_LOGINS = {
   'ticket@wellmet.test': 'Holds a ticket',
   'picks@wellmet.test': 'Has picks to make',
   'matched@wellmet.test': 'Has matches and chats',
+  'tom@wellmet.test': 'Chats with matched@',
   'staff@wellmet.test': 'Hosts the events',
 };
 

@@ -1,10 +1,13 @@
 import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText, CountBadge, Icon, PressableScale} from '../components';
 import {colors, radii, shadows, sizes, spacing} from '../theme';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 function TabButton({title, iconName, badgeCount, isSelected, onPress}) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const color = isSelected ? 'onPrimary' : 'primary';
   return (
     <PressableScale
@@ -28,7 +31,8 @@ function TabButton({title, iconName, badgeCount, isSelected, onPress}) {
         variant="chip"
         color={color}
         numberOfLines={1}
-        allowFontScaling={false}>
+        allowFontScaling={false}
+        style={isNarrow && styles.narrowLabel}>
         {title}
       </AppText>
     </PressableScale>
@@ -102,10 +106,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: sizes.button,
-    paddingHorizontal: spacing.xs,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.round,
   },
   selectedTab: {backgroundColor: colors.primary},
+  narrowLabel: {fontSize: 11},
   badge: {position: 'absolute', top: -6, left: 14},
 });
