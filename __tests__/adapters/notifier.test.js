@@ -142,11 +142,12 @@ test('does not report a dismissal as a tap', async () => {
   expect(onTap).not.toHaveBeenCalled();
 });
 
-test('reads the launch tap on Android only', async () => {
+test('reports the launch tap once, on Android only', async () => {
   const notification = await displayNatively();
   nativeModule.getInitialNotification.mockResolvedValue({notification});
 
   expect(await notifier.getLaunchTap()).toEqual(
     Platform.select({android: NOTIFICATION.data, ios: null}),
   );
+  expect(await notifier.getLaunchTap()).toBeNull();
 });

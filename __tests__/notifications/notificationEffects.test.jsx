@@ -1,5 +1,5 @@
-import {focusManager} from '@tanstack/react-query';
 import {act, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {useNotificationEffects} from '../../src/hooks/useNotificationEffects';
 import {openRoute} from '../../src/navigation/navigationRef';
 import {fakeApi, fakeSocket, getInstantInHours, renderScreen} from '../support';
@@ -40,6 +40,10 @@ function openScreen(name, params) {
   return act(async () => openRoute({name, params}));
 }
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 test('displays a message for a chat other than the open one', async () => {
   const {notifier} = await renderEffects();
   await openScreen('Chat', {matchId: 'match-2'});
@@ -67,7 +71,7 @@ test('displays nothing for the open chat', async () => {
 test('displays a message for a chat left open in the background', async () => {
   const {notifier} = await renderEffects();
   await openScreen('Chat', {matchId: 'match-1'});
-  act(() => focusManager.setFocused(false));
+  AppState.currentState = 'background';
 
   const titles = await receiveNotification(
     notifier,

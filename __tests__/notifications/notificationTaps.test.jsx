@@ -46,6 +46,18 @@ test('Back from a tap that preceded the launch goes to the related tab', async (
   expect(getCurrentRoute().name).toBe('MyTickets');
 });
 
+test('a launch tap that Android also reports headless opens one screen', async () => {
+  reportNotificationTap(reminder);
+
+  await renderApp({
+    adapters: {notifier: createFakeNotifier({launchTap: reminder})},
+  });
+  await waitForTicket();
+
+  const {routes} = navigationRef.getRootState();
+  expect(routes.map(route => route.name)).toEqual(['Home', 'Ticket']);
+});
+
 test('Back from a tap returns to the screen that was open', async () => {
   await launchApp();
   await act(async () => openRoute({name: 'Inbox'}));

@@ -49,10 +49,7 @@ scene('inbox earlier', async ({app, page, capture}) => {
 
 scene('inbox longest text', async ({app, page, capture}) => {
   const title =
-    'The Extraordinarily Long Midsummer Masquerade for Northumberland Bibliophiles 45+'.slice(
-      0,
-      80,
-    );
+    'The Extraordinarily Long Midsummer Masquerade for Northumberland Bibliophiles';
   await openInbox(app, [
     ['charge_refunded', title, 0],
     ['event_changed', title, 2],

@@ -38,6 +38,9 @@ const CHANNELS = [
     : AndroidImportance.HIGH,
 }));
 
+// Android keeps the tap in the activity's intent, where a later session would find it too.
+let wasLaunchTapRead = false;
+
 /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
 async function getPermission() {
   const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -119,8 +122,11 @@ function registerTapHandler(onTap) {
 
 /** Returns the data of the tap that launched the app. iOS reports that tap as an event instead. */
 async function getLaunchTap() {
-  const launch =
-    Platform.OS === 'android' && (await notifee.getInitialNotification());
+  if (Platform.OS !== 'android' || wasLaunchTapRead) {
+    return null;
+  }
+  wasLaunchTapRead = true;
+  const launch = await notifee.getInitialNotification();
   return launch ? parseData(launch.notification) : null;
 }
 

@@ -1,5 +1,6 @@
-import {focusManager, useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {useAdapters} from '../context/AdaptersContext';
 import {isShownByCurrentScreen} from '../navigation/notificationTargets';
 import {registerInstallation} from '../services/installation';
@@ -36,7 +37,8 @@ const QUERY_ROOTS_BY_KIND = {
 
 /** Opening the app must not replay, as banners, what arrived while it was closed. */
 function shouldDisplay(notification) {
-  if (!focusManager.isFocused()) {
+  // iOS also mounts the screens when it launches the app for a background fetch.
+  if (AppState.currentState === 'background') {
     return true;
   }
   const ageMs = getServerTime() - Date.parse(notification.createdAt);

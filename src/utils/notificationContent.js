@@ -33,7 +33,7 @@ function describeEventChange(payload) {
   return {
     icon: 'calendar',
     tone: 'accent',
-    title: `New ${changes.join(' and ')}`,
+    title: `Change of ${changes.join(' and ')}`,
     body: `${payload.eventTitle} is now ${startsAt}, at ${payload.venueName}.`,
   };
 }
@@ -77,7 +77,7 @@ const DESCRIBERS = {
     icon: 'star',
     tone: 'accent',
     title: 'How was it?',
-    body: `Rate ${eventTitle}. It only takes a moment.`,
+    body: `Tell us what you thought of ${eventTitle}.`,
   }),
   new_event: ({eventTitle, city, startsAt, timeZone, isEarlyAccess}) => ({
     icon: isEarlyAccess ? 'flash' : 'sparkles',

@@ -129,7 +129,10 @@ def _describe_offer(payload: WaitlistOfferPayload) -> EmailContent:
     return EmailContent(
         subject=f"A seat has come up at {payload.event_title}",
         heading="A seat has come up",
-        introduction="You were next on the waitlist, so we're holding a seat just for you.",
+        introduction=(
+            "You were next on the waitlist. The event still shows as sold out, "
+            "but we're holding this seat just for you."
+        ),
         highlight=f"Book by {_format_deadline(payload.expires_at, payload.time_zone)}",
         closing="Can't make it? Turn it down in the app and it goes to the next person.",
         link_label="Take the seat",

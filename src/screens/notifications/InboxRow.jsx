@@ -4,6 +4,11 @@ import {AppText, IconDisc, ListRow} from '../../components';
 import {colors, radii, spacing} from '../../theme';
 import {describeNotification} from '../../utils/notificationContent';
 
+/** Keeps "7:30 pm" on one line. */
+function joinTimeSuffixes(text) {
+  return text.replace(/(\d) ([ap]m)\b/g, '$1\u00a0$2');
+}
+
 function InboxRow({
   notification,
   timeLabel,
@@ -33,10 +38,11 @@ function InboxRow({
         ]}>
         <ListRow
           title={title}
-          subtitle={body}
+          subtitle={joinTimeSuffixes(body)}
           label={label}
           leading={<IconDisc icon={icon} tone={tone} isSolid={isUnread} />}
-          trailing={<View style={[styles.dot, isUnread && styles.unreadDot]} />}
+          trailing={isUnread && <View style={styles.unreadDot} />}
+          hasChevron={false}
           onPress={() => onOpen(notification)}
           style={styles.row}>
           <AppText
@@ -65,6 +71,11 @@ const styles = StyleSheet.create({
   },
   dividedCell: {borderTopWidth: 1, borderTopColor: colors.divider},
   row: {alignItems: 'flex-start', paddingVertical: spacing.lg},
-  dot: {width: 10, height: 10, marginTop: 6, borderRadius: radii.round},
-  unreadDot: {backgroundColor: colors.match},
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.match,
+  },
 });

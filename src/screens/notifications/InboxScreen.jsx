@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import {
   EmptyState,
   IconButton,
-  ListSkeleton,
   PagedList,
   PatternHeader,
   Screen,
@@ -20,6 +19,7 @@ import {getListItems} from '../../utils/pagination';
 import {showErrorToast} from '../../utils/toast';
 import {buildInboxRows} from './inboxGroups';
 import InboxRow from './InboxRow';
+import InboxSkeleton from './InboxSkeleton';
 
 function MarkAllReadButton() {
   const unreadCount = useUnreadNotificationCount();
@@ -61,7 +61,7 @@ export default function InboxScreen({navigation}) {
         renderItem={({item}) => (
           <InboxRow {...item} onOpen={openNotification} />
         )}
-        skeleton={<ListSkeleton rowCount={6} hasAvatar />}
+        skeleton={<InboxSkeleton />}
         emptyState={
           <EmptyState
             icon="notifications-outline"
