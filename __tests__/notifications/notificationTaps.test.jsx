@@ -28,6 +28,10 @@ async function launchApp() {
   return adapters;
 }
 
+// The tab navigator sets state from a timer after each tab change.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('opens the screen of the tap that launched the app', async () => {
   const notifier = createFakeNotifier({launchTap: reminder});
 
