@@ -23,7 +23,7 @@ from tests.fakes.clock import FakeClock
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.support.booking_invariants import assert_charges_are_settled, assert_seats_are_consistent
 from tests.support.client import ApiClient
-from tests.support.payments import CallbackClient, run_payment_jobs
+from tests.support.payments import CallbackClient, create_intent, run_payment_jobs
 from wellmet.core.database import Database
 from wellmet.users.models import Gender
 
@@ -70,6 +70,7 @@ class BookingMachine(RuleBasedStateMachine):
         self.callbacks = CallbackClient(api)
         self.factory = Factory(self.context)
         self.delivered_events = []
+        self.buyers_by_payment_ref = {}
 
     async def create_client(self, user):
         return ApiClient(self.api, user=user, token=await self.factory.create_token(user=user))
@@ -81,7 +82,8 @@ class BookingMachine(RuleBasedStateMachine):
     async def request_seat(self, client):
         response = await client.post(f"/events/{self.event.id}/bookings")
         if response.is_success:
-            await client.post("/payments/intents", json={"bookingId": response.json()["id"]})
+            purchase = await create_intent(client, response.json()["id"])
+            self.buyers_by_payment_ref[purchase.payment_ref] = (client, purchase.booking_id)
         else:
             await client.put(f"/events/{self.event.id}/waitlist")
 
@@ -95,6 +97,8 @@ class BookingMachine(RuleBasedStateMachine):
         self.clients = [await self.create_client(user) for user in users]
         for client in self.clients[-buyer_count:]:
             await self.request_seat(client)
+        self.processor.pay_session(self.list_open_payment_refs()[0])
+        await self.callbacks.deliver_events()
 
     @rule(index=INDEXES)
     @run_in_loop
@@ -126,6 +130,14 @@ class BookingMachine(RuleBasedStateMachine):
         self.processor.decline_session(get_item(self.list_open_payment_refs(), index))
         if not is_callback_late:
             self.deliver_callback(index=0)
+
+    @precondition(lambda self: self.processor.charges)
+    @rule(index=INDEXES)
+    @run_in_loop
+    async def cancel_charged_booking(self, index):
+        charge = get_item(list(self.processor.charges.values()), index)
+        client, booking_id = self.buyers_by_payment_ref[charge.payment_ref]
+        await client.post(f"/bookings/{booking_id}/cancel")
 
     @precondition(lambda self: self.processor.undelivered_events)
     @rule(index=INDEXES)
