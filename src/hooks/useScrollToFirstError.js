@@ -19,7 +19,7 @@ export function useScrollToFirstError(scrollViewRef) {
     fieldViews.current
       .get(invalidName)
       ?.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
-        scrollView.scrollTo({y: Math.max(0, top - spacing.lg)}),
+        scrollView.scrollTo({y: Math.max(0, top - spacing.md)}),
       );
   });
 

@@ -24,7 +24,7 @@ export default function PhotosField({value: photos, onChange, error}) {
   }
 
   return (
-    <>
+    <View style={styles.field}>
       <FieldFrame
         label="Photos"
         labelNote={`1 to ${MAX_PHOTO_COUNT}`}
@@ -59,10 +59,11 @@ export default function PhotosField({value: photos, onChange, error}) {
           onClose={() => setIsSheetVisible(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: {gap: spacing.md},
   tiles: {flexDirection: 'row', gap: spacing.sm},
 });
