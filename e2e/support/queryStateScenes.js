@@ -21,6 +21,7 @@ export function defineQueryStateScenes(name, {route, signIn, open}) {
 
   scene(`${name} offline`, async ({app, page, capture}) => {
     await signIn(app);
+    await page.waitForLoadState('networkidle');
     await app.goOffline();
     await open(app);
     await capture(page.getByRole('heading', {name: "You're offline"}));

@@ -7,6 +7,8 @@ import {
 import * as hostingApi from '../services/hostingApi';
 import {useInfiniteList} from './useInfiniteList';
 
+const DASHBOARD_POLL_INTERVAL_MS = 15_000;
+
 // Staff can also be attendees, so their own events and tickets are included.
 const AFFECTED_QUERY_ROOTS = ['staffEvents', 'refunds', 'events', 'bookings'];
 
@@ -35,10 +37,19 @@ export function useStaffEvents(group) {
   });
 }
 
+function hasLiveFigures(dashboard) {
+  return (
+    dashboard?.phase === 'event_day' ||
+    dashboard?.payments.refundPendingPence > 0
+  );
+}
+
 export function useEventDashboard(eventId) {
   return useQuery({
     queryKey: ['staffEvents', 'dashboard', eventId],
     queryFn: () => hostingApi.fetchEventDashboard(eventId),
+    refetchInterval: query =>
+      hasLiveFigures(query.state.data) && DASHBOARD_POLL_INTERVAL_MS,
     meta: {isPersisted: true},
   });
 }

@@ -199,6 +199,21 @@ describe('with a published event', () => {
     },
   );
 
+  test('keeps a server error when another field loses focus', async () => {
+    fakeApi.mockRoute(
+      UPDATE_ROUTE,
+      buildErrorResponse(422, 'validation_failed', {
+        fields: {pricePence: 'too_large'},
+      }),
+    );
+    await pressButton('Save changes');
+    await screen.findByHintText('This is too high');
+
+    await fireEventAsync(screen.getByLabelText('Title'), 'blur');
+
+    expect(screen.getByHintText('This is too high')).toBeOnTheScreen();
+  });
+
   test('disables the pairing format once someone has booked', async () => {
     expect(
       await screen.findByRole('radio', {name: 'Women meet men'}),

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wellmet.audit.models import AuditAction
 from wellmet.audit.service import record_staff_action
 from wellmet.bookings.cancellation import cancel_event_bookings
+from wellmet.bookings.event_changes import lock_event_and_holds
 from wellmet.bookings.models import TICKET_STATUSES, Booking
 from wellmet.events.lifecycle import mark_event_cancelled
 from wellmet.events.models import Event, EventStatus
-from wellmet.events.service import lock_event
 from wellmet.notifications.payloads import EventCancelledPayload
 from wellmet.notifications.service import record_notifications
 
@@ -30,7 +30,7 @@ async def cancel_event(
     session: AsyncSession, *, event_id: UUID, actor_id: UUID, now: datetime
 ) -> Event:
     """Cancel the event, or return it unchanged if it is already cancelled."""
-    event = await lock_event(session, event_id)
+    event = await lock_event_and_holds(session, event_id)
     if event.status is EventStatus.CANCELLED:
         return event
     mark_event_cancelled(event)

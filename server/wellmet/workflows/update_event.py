@@ -6,14 +6,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.event_changes import apply_event_changes
+from wellmet.bookings.event_changes import apply_event_changes, lock_event_and_holds
 from wellmet.bookings.models import TICKET_STATUSES, Booking
 from wellmet.events import editing
 from wellmet.events.edit_guards import find_booking_conflicts
 from wellmet.events.inputs import EventChanges, merge_event_input
 from wellmet.events.lifecycle import validate_editable
 from wellmet.events.models import Event, EventStatus
-from wellmet.events.service import lock_event
 from wellmet.notifications.payloads import EventChangedPayload
 from wellmet.notifications.service import record_notifications
 
@@ -43,7 +42,7 @@ async def _notify_ticket_holders(
 async def update_event(
     session: AsyncSession, *, event_id: UUID, changes: EventChanges, now: datetime
 ) -> Event:
-    event = await lock_event(session, event_id)
+    event = await lock_event_and_holds(session, event_id)
     validate_editable(event)
     edited = merge_event_input(event, changes.model_dump(exclude_unset=True, by_alias=False))
     changed_columns = {name for name, value in edited if value != getattr(event, name)}

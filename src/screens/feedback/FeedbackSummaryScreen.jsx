@@ -3,7 +3,8 @@ import {
   AppText,
   Card,
   EventRow,
-  NoticeCard,
+  IconDisc,
+  ListRow,
   PagedList,
   PatternHeader,
   QueryState,
@@ -78,12 +79,13 @@ export default function FeedbackSummaryScreen({route}) {
             />
           }
           emptyState={
-            <NoticeCard
-              icon="chatbubble-ellipses-outline"
-              tone="surface"
-              title="No comments yet"
-              message="We ask guests for feedback two hours after the end. It appears here without names."
-            />
+            <RowGroup>
+              <ListRow
+                leading={<IconDisc icon="chatbubble-ellipses-outline" />}
+                title="No comments yet"
+                subtitle="We ask guests for feedback two hours after the end. It appears here without names."
+              />
+            </RowGroup>
           }
           contentContainerStyle={styles.list}
         />

@@ -9,6 +9,13 @@ import GenderBalance from './GenderBalance';
 
 const UNKNOWN_FIGURE = '–';
 
+/** A fraction of three-digit numbers does not fit a third of a small screen. */
+function getSoldFigure({soldCount, capacity}) {
+  return capacity < 100
+    ? {value: `${soldCount}/${capacity}`, label: 'Sold'}
+    : {value: soldCount, label: `Sold of ${capacity}`};
+}
+
 /** Check-in stays reachable while the dashboard's figures are loading or unavailable. */
 export default function EventDayCard({event}) {
   const navigation = useNavigation();
@@ -26,10 +33,7 @@ export default function EventDayCard({event}) {
       />
       <View style={styles.body}>
         <View style={styles.figures}>
-          <StatFigure
-            label="Sold"
-            value={`${event.soldCount}/${event.capacity}`}
-          />
+          <StatFigure {...getSoldFigure(event)} />
           <StatFigure
             label="Checked in"
             value={dashboard?.checkedInCount ?? UNKNOWN_FIGURE}

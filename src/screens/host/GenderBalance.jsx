@@ -13,6 +13,7 @@ function describeSeats({quota, soldCount, heldCount, waitingCount}) {
     .join(' · ');
 }
 
+/** A bar shows how full a quota is, or else the gender's share of the tickets sold. */
 export default function GenderBalance({event}) {
   return event.genderBalance.map(seats => (
     <View key={seats.gender} style={styles.group}>
@@ -27,7 +28,7 @@ export default function GenderBalance({event}) {
       <ProgressBar
         label={`${QUOTA_LABELS[seats.gender]}: seats sold`}
         value={seats.soldCount}
-        max={seats.quota ?? event.capacity}
+        max={seats.quota ?? event.soldCount}
       />
     </View>
   ));

@@ -51,7 +51,7 @@
   <dd class="muted">{{ event.venue_address }}, {{ event.city }}</dd>
 </dl>
 <a class="button" href="wellmet://events/{{ event.id }}">Open in Wellmet</a>
-<p class="note muted">You'll need the Wellmet app on your phone to book.</p>
+<p class="note muted">Tickets are sold in the Wellmet app.</p>
 {% for heading, text in [("About this event", event.description), ("House rules", event.rules)] if text %}
 <h2>{{ heading }}</h2>
 <p class="paragraphs muted">{{ text }}</p>

@@ -11,6 +11,7 @@ import {
   useCancelEvent,
   useCancellationPreview,
 } from '../../../hooks/useHosting';
+import {spacing} from '../../../theme';
 import {getErrorMessage} from '../../../utils/errorMessages';
 import {formatAmount} from '../../../utils/price';
 
@@ -82,6 +83,7 @@ export default function CancelEventDialog({event, isVisible, onClose}) {
 const styles = StyleSheet.create({
   figures: {
     minHeight: 78,
+    marginTop: spacing.sm,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,6 +48,16 @@ export default function DashboardFooter({event}) {
           </EqualColumns>
         </Footer>
       );
+    case 'upcoming':
+      return (
+        <Footer>
+          <Button
+            label="Edit event"
+            icon="create-outline"
+            onPress={() => openScreen('EventEditor')}
+          />
+        </Footer>
+      );
     case 'event_day':
       return (
         <Footer>

@@ -21,7 +21,7 @@ export default function ManageSection({event}) {
   return (
     <Section title="Manage">
       <RowGroup>
-        {isPublished && (
+        {isPublished && event.phase !== 'upcoming' && (
           <ListRow
             title="Edit event"
             icon="create-outline"

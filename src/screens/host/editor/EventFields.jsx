@@ -111,6 +111,7 @@ export default function EventFields({eventId, isFormatLocked}) {
         component={PillField}
         label="Type"
         options={toOptions(EVENT_TYPE_LABELS)}
+        isJustified
       />
       <ScheduleFields />
       <EqualColumns>

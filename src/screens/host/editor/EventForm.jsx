@@ -45,6 +45,7 @@ export default function EventForm({event, onSaved}) {
   const submitEvent = useEventSubmission(event?.id, initialValues);
   const isUploadingPhoto = useIsUploadingPhoto();
   const shouldPublish = useRef(false);
+  const lastRefusal = useRef(null);
   const isDraft = !event || event.status === 'draft';
 
   async function handleSubmit(values, {setErrors, setStatus}) {
@@ -59,9 +60,17 @@ export default function EventForm({event, onSaved}) {
       );
       onSaved(eventId);
     } catch (error) {
-      setErrors(getFormErrors(error));
+      lastRefusal.current = {values, errors: getFormErrors(error)};
+      setErrors(lastRefusal.current.errors);
       setStatus(getErrorMessage(error));
     }
+  }
+
+  // Formik validates again on every blur, which would otherwise erase the server's errors.
+  function getServerErrors(values) {
+    return values === lastRefusal.current?.values
+      ? lastRefusal.current.errors
+      : {};
   }
 
   function renderSubmitButton(formik, {isPublishing = false, ...buttonProps}) {
@@ -73,6 +82,7 @@ export default function EventForm({event, onSaved}) {
         isDisabled={isUploadingPhoto || (formik.isSubmitting && !isLoading)}
         onPress={() => {
           shouldPublish.current = isPublishing;
+          lastRefusal.current = null;
           return formik.submitForm();
         }}
         {...buttonProps}
@@ -84,6 +94,7 @@ export default function EventForm({event, onSaved}) {
     <Formik
       initialValues={initialValues}
       validationSchema={eventSchema}
+      validate={getServerErrors}
       onSubmit={handleSubmit}>
       {formik => (
         <>
