@@ -79,7 +79,7 @@ test('a ticket holder is told of a new venue', async ({app, page, server}) => {
   ).toBeVisible();
   await expect
     .poll(() => getMailSubjects(server, user))
-    .toEqual([expect.stringMatching(/change/i)]);
+    .toEqual(['New venue for Twelve Dates, One Night']);
 });
 
 test('an age band that excludes a ticket holder is refused', async ({

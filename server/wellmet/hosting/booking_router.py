@@ -1,9 +1,8 @@
 """Staff routes for bookings and their refunds."""
 
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from wellmet.auth.dependencies import StaffUser
 from wellmet.core.context import Context
@@ -19,7 +18,7 @@ router = APIRouter()
 async def list_event_bookings(
     event_id: UUID,
     context: Context,
-    search: Annotated[str, Query(max_length=100)] = "",
+    search: str = "",
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[StaffBooking]:

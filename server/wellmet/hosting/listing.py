@@ -1,5 +1,6 @@
 """The event lists that staff browse."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, and_, asc, desc, func, select, tuple_, union_all
@@ -7,6 +8,7 @@ from sqlalchemy.orm import aliased
 
 from wellmet.bookings.models import TICKET_STATUSES, Booking
 from wellmet.core.context import AppContext
+from wellmet.core.database import AnyRow
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from wellmet.events.models import Event, EventStatus
 from wellmet.events.responses import get_event_fields
@@ -45,7 +47,7 @@ async def list_event_group(
 
     # One index range for each status: with OR, PostgreSQL would sort every matching event.
     branches = [statement.where(condition) for condition in _get_status_conditions(group, now=now)]
-    listed_event: type[Event] = aliased(Event, union_all(*branches).subquery())
+    listed_event = aliased(Event, union_all(*branches).subquery())
     count_tickets = select(func.count()).where(
         Booking.event_id == listed_event.id, Booking.status.in_(TICKET_STATUSES)
     )
@@ -55,8 +57,9 @@ async def list_event_group(
             .order_by(direction(listed_event.starts_at), direction(listed_event.id))
             .limit(limit + 1)
         )
+    fetched_rows: Sequence[AnyRow] = result.all()
     rows, next_cursor = split_page(
-        result.all(), limit=limit, get_key=lambda row: (row[0].starts_at, row[0].id)
+        fetched_rows, limit=limit, get_key=lambda row: (row[0].starts_at, row[0].id)
     )
     items = [
         StaffEventListItem(

@@ -1,6 +1,6 @@
 import {Formik} from 'formik';
 import {StyleSheet, View} from 'react-native';
-import {number, object, string} from 'yup';
+import {number, object} from 'yup';
 import {
   AppText,
   Button,
@@ -17,20 +17,14 @@ import {spacing} from '../../theme';
 import {formatDate} from '../../utils/dateTime';
 import {showSubmitError} from '../../utils/errorMessages';
 import {isEveningEvent} from '../../utils/eventDates';
-import {countCodePoints} from '../../utils/text';
+import {createTextSchema} from '../../utils/validation';
 import RatingField from './RatingField';
 
 const MAX_COMMENT_LENGTH = 1000;
 
 const feedbackSchema = object({
   rating: number().required('Choose a rating'),
-  comment: string()
-    .trim()
-    .test(
-      'length',
-      `Use up to ${MAX_COMMENT_LENGTH} characters`,
-      (text = '') => countCodePoints(text) <= MAX_COMMENT_LENGTH,
-    ),
+  comment: createTextSchema(MAX_COMMENT_LENGTH),
 });
 
 export default function FeedbackForm({feedback, onSaved}) {
