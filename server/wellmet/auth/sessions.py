@@ -1,6 +1,7 @@
 """Session tokens: JWTs that name a row in the sessions table."""
 
 from datetime import date, datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -58,13 +59,16 @@ def encode_token(settings: Settings, *, session_id: UUID, expires_at: datetime) 
 
 
 def decode_token(settings: Settings, token: str) -> UUID:
-    """Return the session id in token. authenticate_session checks expiry on the injected clock."""
+    """Return the session id in token. authenticate_session checks expiry and revocation."""
+    return _verify_signature(token, settings.secret_key.get_secret_value())
+
+
+# A phone sends the same token with every request. Only valid tokens are cached.
+@lru_cache(maxsize=10_000)
+def _verify_signature(token: str, secret_key: str) -> UUID:
     try:
         claims = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            [JWT_ALGORITHM],
-            options={"verify_exp": False, "require": ["sid"]},
+            token, secret_key, [JWT_ALGORITHM], options={"verify_exp": False, "require": ["sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("token is malformed or has a wrong signature") from error
