@@ -3,10 +3,7 @@ import pytest
 from tests.support.live_server import serve_on_loopback
 from tests.support.matching import send_message
 from wellmet.app import create_app
-from wellmet.chat import sockets
-from wellmet.chat.history import fetch_message
-from wellmet.chat.messages import store_message
-from wellmet.chat.schemas import MessageRequest
+from wellmet.chat.schemas import MAX_MESSAGE_LENGTH
 from wellmet.matching.jobs import expire_chats
 from wellmet.matching.matches import block_user_matches
 from wellmet.matching.models import MatchState
@@ -78,25 +75,13 @@ async def test_messages_reach_a_second_server_in_order(socket, remote_socket, ma
     assert sequences == [1, 2, 3, 4, 5]
 
 
-async def test_server_without_either_user_does_not_read_the_message(
-    socket, other_client, factory, database, match, monkeypatch
-):
-    fetched_ids = []
+async def test_message_with_the_longest_encoding_is_delivered(socket, remote_socket, match):
+    # JSON needs six bytes for a control character, more than for any other code point.
+    ack = await send_message(
+        socket, match, "\x01" * MAX_MESSAGE_LENGTH, clientMessageId="\x01" * 64
+    )
 
-    async def record_fetch(database, message_id):
-        fetched_ids.append(str(message_id))
-        return await fetch_message(database, message_id)
-
-    monkeypatch.setattr(sockets, "fetch_message", record_fetch)
-    offline_match = await factory.create_match(user=other_client.user)
-    async with database.begin_transaction() as session:
-        request = MessageRequest(match_id=offline_match.id, text="Hello")
-        await store_message(session, request, sender_id=other_client.user.id, now=factory.now)
-
-    await send_message(socket, match)
-    delivered_message = await socket.wait_for_event("message")
-
-    assert fetched_ids == [delivered_message["id"]]
+    assert await remote_socket.wait_for_event("message") == ack["message"]
 
 
 async def test_expiry_emits_closed_on_every_server(socket, remote_socket, context, match, clock):

@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.chat.models import Message, ReadPosition
 from wellmet.chat.schemas import MessageListQuery, MessageResponse, SequenceNumber
-from wellmet.core.database import Database
 from wellmet.core.pagination import Page, decode_cursor, split_page
 from wellmet.matching.matches import validate_match_visible
 from wellmet.notifications.service import mark_chat_notification_read
@@ -20,17 +19,10 @@ _CURSOR_KEY: TypeAdapter[int] = TypeAdapter(SequenceNumber)
 SELECT_LAST_SEQUENCE = select(func.coalesce(func.max(Message.sequence), 0)).where(
     Message.match_id == bindparam("match_id")
 )
-_SELECT_MESSAGE = select(Message.__table__).where(Message.id == bindparam("message_id"))
 
 
 async def get_last_sequence(session: AsyncSession, *, match_id: UUID) -> int:
     return (await session.scalars(SELECT_LAST_SEQUENCE, {"match_id": match_id})).one()
-
-
-async def fetch_message(database: Database, message_id: UUID) -> MessageResponse | None:
-    """Return the message, or None if it was erased with its sender's account."""
-    rows = await database.fetch_rows(_SELECT_MESSAGE, {"message_id": message_id})
-    return MessageResponse.model_validate(rows[0]._asdict()) if rows else None
 
 
 async def fetch_message_page(

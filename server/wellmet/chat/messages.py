@@ -20,7 +20,8 @@ from wellmet.notifications.service import record_notifications
 from wellmet.rate_limits.service import RateLimit, enforce_rate_limit
 from wellmet.users.models import User
 
-# Carries "<channel_id>/<message_id>".
+# Carries "<channel_id> <message JSON>" instead of an id. A process handles broadcasts one at a
+# time, so a query for each would delay the others. The longest message fits NOTIFY's 8,000 bytes.
 MESSAGE_STORED_TOPIC = "message_stored"
 MESSAGE_RATE_LIMIT = RateLimit(name="chat_messages", max_count=60, period=timedelta(minutes=1))
 
@@ -79,8 +80,11 @@ async def store_message(
         chat_expires_at=match.chat_expires_at,
     )
     await record_notifications(session, [(get_other_user_id(match, sender_id), payload)], now=now)
-    await publish_ids(session, topic=MESSAGE_STORED_TOPIC, ids=[f"{match.channel_id}/{new_row.id}"])
-    return MessageResponse.model_validate(new_row._asdict())
+
+    message = MessageResponse.model_validate(new_row._asdict())
+    broadcast = f"{match.channel_id} {message.model_dump_json()}"
+    await publish_ids(session, topic=MESSAGE_STORED_TOPIC, ids=[broadcast])
+    return message
 
 
 async def _get_retried_message(

@@ -4,11 +4,12 @@ A match's events go to every socket of its two users, joined or not, so that unr
 live on other screens. `join` gives a client the position from which to catch up.
 """
 
+import json
 from functools import partial
 from uuid import UUID
 
 from wellmet.auth.sessions import AuthenticatedUser
-from wellmet.chat.history import fetch_message, get_last_sequence
+from wellmet.chat.history import get_last_sequence
 from wellmet.chat.messages import MESSAGE_STORED_TOPIC, store_message, validate_not_blocked
 from wellmet.chat.schemas import JoinRequest, MessageRequest
 from wellmet.core.context import AppContext
@@ -23,7 +24,7 @@ def add_chat_handlers(hub: RealtimeHub, context: AppContext) -> None:
     """Register the chat events and broadcast topics on hub."""
     hub.add_event_handler("join", JoinRequest, partial(_join_chat, context))
     hub.add_event_handler("message", MessageRequest, partial(_send_message, context))
-    hub.listener.add_handler(MESSAGE_STORED_TOPIC, partial(_deliver_message, hub, context))
+    hub.listener.add_handler(MESSAGE_STORED_TOPIC, partial(_deliver_message, hub))
     for state, event in SOCKET_EVENTS_BY_STATE.items():
         hub.listener.add_handler(TOPICS_BY_STATE[state], partial(_deliver_state_change, hub, event))
 
@@ -47,15 +48,11 @@ async def _send_message(
     return {"message": message.model_dump(mode="json")}
 
 
-async def _deliver_message(hub: RealtimeHub, context: AppContext, broadcast_id: str) -> None:
-    channel_id, message_id = broadcast_id.split("/")
+async def _deliver_message(hub: RealtimeHub, broadcast: str) -> None:
+    channel_id, _, message_json = broadcast.partition(" ")
     _, user_ids = _parse_channel_id(channel_id)
-    connected_user_ids = [user_id for user_id in user_ids if hub.is_user_connected(user_id)]
-    if not connected_user_ids:
-        return
-    if message := await fetch_message(context.database, UUID(message_id)):
-        for user_id in connected_user_ids:
-            await hub.emit_to_user(user_id, "message", message.model_dump(mode="json"))
+    for user_id in filter(hub.is_user_connected, user_ids):
+        await hub.emit_to_user(user_id, "message", json.loads(message_json))
 
 
 async def _deliver_state_change(hub: RealtimeHub, event: str, channel_id: str) -> None:
