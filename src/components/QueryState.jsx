@@ -1,4 +1,5 @@
 import {useIsOffline} from '../hooks/useIsOffline';
+import {isOfflineError} from '../services/ApiError';
 import EmptyState from './EmptyState';
 import FailureState from './FailureState';
 import ListSkeleton from './ListSkeleton';
@@ -23,7 +24,7 @@ export default function QueryState({
       </>
     );
   }
-  if (isOffline) {
+  if (isOffline || isOfflineError(query.error)) {
     return (
       <ScrollContent>
         <EmptyState
@@ -31,6 +32,9 @@ export default function QueryState({
           badgeIcon="wifi"
           title="You're offline"
           message={offlineDetail}
+          // No reconnection follows a single lost request, so nothing else would refetch.
+          actionLabel={isOffline ? undefined : 'Try again'}
+          onAction={query.refetch}
         />
       </ScrollContent>
     );

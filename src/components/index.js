@@ -26,6 +26,7 @@ export {default as NoticeCard} from './NoticeCard';
 export {default as OfflineBanner} from './OfflineBanner';
 export {default as PagedList} from './PagedList';
 export {default as PatternHeader} from './PatternHeader';
+export {default as PhotoUploadRecovery} from './PhotoUploadRecovery';
 export {default as PressableScale} from './PressableScale';
 export {default as ProgressBar} from './ProgressBar';
 export {default as QueryState} from './QueryState';

@@ -9,6 +9,7 @@ export default function PillField({
   value,
   onChange,
   isMultiple = false,
+  isJustified = false,
   isDisabled = false,
   ...frameProps
 }) {
@@ -39,6 +40,7 @@ export default function PillField({
             isDisabled={isDisabled}
             isDimmed={isDisabled}
             onPress={() => handlePress(option.value)}
+            style={isJustified && styles.justifiedPill}
           />
         ))}
       </View>
@@ -48,4 +50,5 @@ export default function PillField({
 
 const styles = StyleSheet.create({
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  justifiedPill: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

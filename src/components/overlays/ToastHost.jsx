@@ -1,32 +1,35 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {colors, radii, shadows, spacing} from '../../theme';
 import AppText from '../AppText';
 import IconDisc from '../IconDisc';
+import PressableScale from '../PressableScale';
 
-function ToastCard({icon, tone, message}) {
+/** A toast covers the header's buttons, so a press hides it. */
+function ToastCard({icon, tone, text1: message, isVisible}) {
   if (!message) {
     return null;
   }
   return (
-    <View style={styles.card}>
+    <PressableScale
+      aria-hidden={!isVisible}
+      label="Dismiss"
+      accessibilityHint={message}
+      onPress={() => Toast.hide()}
+      style={styles.card}>
       <IconDisc icon={icon} tone={tone} isSolid size={32} />
       <AppText variant="pill" style={styles.message}>
         {message}
       </AppText>
-    </View>
+    </PressableScale>
   );
 }
 
 const TOAST_CONFIG = {
-  success: ({text1}) => (
-    <ToastCard icon="checkmark" tone="success" message={text1} />
-  ),
-  error: ({text1}) => <ToastCard icon="alert" tone="error" message={text1} />,
-  info: ({text1}) => (
-    <ToastCard icon="information" tone="neutral" message={text1} />
-  ),
+  success: toast => <ToastCard icon="checkmark" tone="success" {...toast} />,
+  error: toast => <ToastCard icon="alert" tone="error" {...toast} />,
+  info: toast => <ToastCard icon="information" tone="neutral" {...toast} />,
 };
 
 /** Render it after PaperProvider, so that toasts appear above sheets and dialogs. */

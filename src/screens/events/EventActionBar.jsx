@@ -9,7 +9,6 @@ import {useJoinWaitlist} from '../../hooks/useWaitlist';
 import {spacing} from '../../theme';
 import {getBookingRouteName} from '../../utils/bookingState';
 import {formatPrice} from '../../utils/price';
-import {showSuccessToast} from '../../utils/toast';
 import LeaveWaitlistDialog from './LeaveWaitlistDialog';
 import RotationSideSheet from './RotationSideSheet';
 import {getActionButtonProps} from './viewerActions';
@@ -29,9 +28,7 @@ export default function EventActionBar({event}) {
     setOpenOverlay(null);
     if (event.viewerAction === 'join_waitlist') {
       holdMutation.reset();
-      joinMutation.mutate(rotationSide, {
-        onSuccess: () => showSuccessToast("You've joined the waitlist"),
-      });
+      joinMutation.mutate(rotationSide);
     } else {
       joinMutation.reset();
       holdMutation.mutate(rotationSide, {
@@ -76,9 +73,11 @@ export default function EventActionBar({event}) {
           <AppText variant="title">
             {formatPrice(event.pricePence, event.currency)}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            No fees
-          </AppText>
+          {event.pricePence > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              No fees
+            </AppText>
+          )}
         </View>
         <Button
           {...getActionButtonProps(event, user)}

@@ -13,7 +13,6 @@ export default function LeaveWaitlistDialog({eventId, isVisible, onClose}) {
       message="You'll lose your place. If you join again, you'll start at the back."
       confirmLabel="Leave"
       cancelLabel="Keep my place"
-      successMessage="You've left the waitlist"
       onClose={onClose}
     />
   );
