@@ -88,9 +88,8 @@ class EvidenceMessage(Base):
 
 def _index_search_key(name: str, value: SQLColumnExpression[str | None]) -> ColumnElement[str]:
     """Index users by value in the C collation, where a prefix is a range, and return that key."""
-    key = value.label(name)
     # Alembic does not reflect a collation, so one inside the expression would never compare equal.
-    Index(f"ix_users_{name}", key, User.id, postgresql_ops={name: 'COLLATE "C"'})
+    Index(f"ix_users_{name}", value.label(name), User.id, postgresql_ops={name: 'COLLATE "C"'})
     return value.collate("C")
 
 

@@ -33,7 +33,8 @@ from wellmet.moderation.schemas import (
 )
 from wellmet.users.models import User
 
-SEQUENCE_KEY: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=1, lt=2**63)])
+PositiveBigInteger = Annotated[int, Field(ge=1, lt=2**63)]
+SEQUENCE_KEY: TypeAdapter[int] = TypeAdapter(PositiveBigInteger)
 
 _REPORTER, _REPORTED = aliased(User), aliased(User)
 _SELECT_REPORTS = (

@@ -33,6 +33,7 @@ export const SAFETY_ADVICE = [
       "Use the menu in any chat, even a closed one. You can also report someone while you're making your picks.",
       "A block is for good: you'll never be matched or seated together again. It doesn't stop them booking the same event.",
       'The organisers read every report, and never say who sent it.',
+      'If a chat vanished before you could report it, contact support.',
     ],
   },
 ];
