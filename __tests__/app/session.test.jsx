@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {openRoute} from '../../src/navigation/navigationRef';
 import {
   buildErrorResponse,
   buildNewUser,
@@ -14,6 +15,7 @@ import {
   pressButton,
 } from '../support';
 import {findTab, renderApp, signInThroughScreens} from '../support/renderApp';
+import {buildRotation} from '../support/rotationFixtures';
 
 async function getSavedData() {
   const keys = await AsyncStorage.getAllKeys();
@@ -114,4 +116,35 @@ test('returning to the foreground reconnects the socket', async () => {
   await act(async () => focusManager.setFocused(true));
 
   expect(fakeSocket.isConnected()).toBe(true);
+});
+
+describe('a demoted staff member', () => {
+  const ROTATION_ROUTE = 'GET /staff/events/:eventId/rotation';
+
+  beforeEach(async () => {
+    fakeApi.mockRoute(ROTATION_ROUTE, buildRotation());
+    await renderApp({user: buildStaffUser()});
+    await findTab('Host');
+    await act(async () =>
+      openRoute({name: 'Rotation', params: {eventId: 'event-1'}}),
+    );
+    await waitUntilSaved('booking-tom');
+
+    fakeApi.mockRoute('GET /me', buildUser());
+    fakeApi.mockRoute(ROTATION_ROUTE, buildErrorResponse(403, 'forbidden'));
+    await act(async () =>
+      openRoute({name: 'Rotation', params: {eventId: 'event-2'}}),
+    );
+    await findTab('Events');
+  });
+
+  test('loses the Host tab at the first refused request', () => {
+    expect(screen.queryByRole('tab', {name: 'Host'})).toBeNull();
+  });
+
+  test('loses the saved staff data', async () => {
+    await waitFor(async () =>
+      expect(await getSavedData()).not.toContain('booking-tom'),
+    );
+  });
 });

@@ -17,6 +17,8 @@ import {useHasPassed} from './useCountdown';
 import {useIsOffline} from './useIsOffline';
 
 const SYNC_INTERVAL_MS = 10 * SECOND_MS;
+// The user is no longer staff, the event has closed, or the round is no longer planned.
+const FINAL_STATUSES = [403, 404, 409];
 
 function getRotationKey(eventId) {
   return ['rotation', eventId];
@@ -39,8 +41,7 @@ async function sendUnsentProgress(dispatch, getState, {queryClient}) {
         await saveRotationProgress(eventId, progress),
       );
     } catch (error) {
-      // A 409 is final: the event has closed, or the round is no longer planned.
-      if (error.status !== 409) {
+      if (!FINAL_STATUSES.includes(error.status)) {
         throw error;
       }
     }

@@ -6,6 +6,7 @@ import {useOfflineTickets} from '../hooks/useOfflineTickets';
 import {useRealtimeConnection} from '../hooks/useRealtime';
 import {useRotationSync} from '../hooks/useRotation';
 import {useScheduleSync} from '../hooks/useSchedule';
+import {useStaffDataCleanup} from '../hooks/useStaffDataCleanup';
 
 /** Runs the effects that last as long as the signed-in screens do. */
 export default function SessionEffects() {
@@ -17,5 +18,6 @@ export default function SessionEffects() {
   useNotificationEffects();
   useRotationSync();
   useScheduleSync();
+  useStaffDataCleanup();
   return null;
 }

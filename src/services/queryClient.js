@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 
 function shouldRetryQuery(failureCount, error) {
   return error.status >= 500 && failureCount < 1;
@@ -9,7 +9,16 @@ function shouldRetryQuery(failureCount, error) {
  * React Query's default would pause them, and send a purchase much later.
  */
 export function createQueryClient(queryOptions) {
-  return new QueryClient({
+  // A refusal can mean that the user's role has changed.
+  function refreshUserIfForbidden(error) {
+    if (error.code === 'forbidden') {
+      queryClient.invalidateQueries({queryKey: ['currentUser']});
+    }
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({onError: refreshUserIfForbidden}),
+    mutationCache: new MutationCache({onError: refreshUserIfForbidden}),
     defaultOptions: {
       queries: {
         // A garbage-collected query would also leave the offline storage.
@@ -22,4 +31,5 @@ export function createQueryClient(queryOptions) {
       mutations: {gcTime: Infinity, networkMode: 'always'},
     },
   });
+  return queryClient;
 }
