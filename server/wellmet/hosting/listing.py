@@ -1,14 +1,14 @@
 """The event lists that staff browse."""
 
-from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, asc, desc, func, select, tuple_, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from wellmet.bookings.models import TICKET_STATUSES, Booking
 from wellmet.core.context import AppContext
-from wellmet.core.database import AnyRow
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from wellmet.events.models import Event, EventStatus
 from wellmet.events.responses import get_event_fields
@@ -31,6 +31,15 @@ def _get_status_conditions(group: EventGroup, *, now: datetime) -> list[ColumnEl
             ]
 
 
+async def _count_tickets(session: AsyncSession, event_ids: list[UUID]) -> dict[UUID, int]:
+    rows = await session.execute(
+        select(Booking.event_id, func.count().label("ticket_count"))
+        .where(Booking.event_id.in_(event_ids), Booking.status.in_(TICKET_STATUSES))
+        .group_by(Booking.event_id)
+    )
+    return {row.event_id: row.ticket_count for row in rows}
+
+
 async def list_event_group(
     context: AppContext, *, group: EventGroup, cursor: str | None, limit: int
 ) -> Page[StaffEventListItem]:
@@ -48,25 +57,22 @@ async def list_event_group(
     # One index range for each status: with OR, PostgreSQL would sort every matching event.
     branches = [statement.where(condition) for condition in _get_status_conditions(group, now=now)]
     listed_event = aliased(Event, union_all(*branches).subquery())
-    count_tickets = select(func.count()).where(
-        Booking.event_id == listed_event.id, Booking.status.in_(TICKET_STATUSES)
-    )
     async with context.database.open_read_session() as session:
-        result = await session.execute(
-            select(listed_event, count_tickets.scalar_subquery())
+        fetched_events = await session.scalars(
+            select(listed_event)
             .order_by(direction(listed_event.starts_at), direction(listed_event.id))
             .limit(limit + 1)
         )
-    fetched_rows: Sequence[AnyRow] = result.all()
-    rows, next_cursor = split_page(
-        fetched_rows, limit=limit, get_key=lambda row: (row[0].starts_at, row[0].id)
-    )
+        events, next_cursor = split_page(
+            fetched_events.all(), limit=limit, get_key=lambda event: (event.starts_at, event.id)
+        )
+        sold_counts = await _count_tickets(session, [event.id for event in events])
     items = [
         StaffEventListItem(
             **get_event_fields(context.settings, event),
             phase=get_event_phase(event, now=now),
-            sold_count=sold_count,
+            sold_count=sold_counts.get(event.id, 0),
         )
-        for event, sold_count in rows
+        for event in events
     ]
     return Page[StaffEventListItem](items=items, next_cursor=next_cursor)

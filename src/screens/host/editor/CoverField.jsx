@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {ErrorText, EventCover} from '../../../components';
-import PhotoUploadRecovery from '../../../components/PhotoUploadRecovery';
+import {ErrorText, EventCover, PhotoUploadRecovery} from '../../../components';
 import {usePhotoUpload} from '../../../hooks/usePhotoUpload';
 import {radii, spacing} from '../../../theme';
 import ChipButton from '../ChipButton';
