@@ -10,6 +10,7 @@ from starlette.types import ASGIApp
 
 from wellmet.api import create_api
 from wellmet.chat.sockets import add_chat_handlers
+from wellmet.check_ins.sockets import add_check_in_handlers
 from wellmet.core.context import Adapters, AppContext
 from wellmet.core.jobs import schedule_jobs
 from wellmet.core.settings import Settings
@@ -24,6 +25,7 @@ def create_app(settings: Settings, adapters: Adapters) -> ASGIApp:
     hub = RealtimeHub(context)
     add_chat_handlers(hub, context)
     add_notification_handlers(hub, context)
+    add_check_in_handlers(hub)
     add_rotation_handlers(hub)
 
     @asynccontextmanager
