@@ -1,11 +1,9 @@
 """Requests that start while a conflicting transaction is uncommitted."""
 
-import asyncio
-
 import pytest
-from sqlalchemy import text, update
+from sqlalchemy import update
 
-from tests.support.live_server import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
+from tests.support.locks import run_behind_update, start_blocked_task
 from tests.support.notifications import list_notifications
 from tests.support.payments import (
     hold_seat,
@@ -17,27 +15,6 @@ from wellmet.bookings.models import Booking
 from wellmet.events.models import Event, EventStatus
 from wellmet.payments.models import Payment
 from wellmet.users.models import User
-
-SELECT_BLOCKED_CONNECTIONS = text(
-    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def start_blocked_task(database, request):
-    """Start request, and return its task once it waits for a row lock or has finished."""
-    task = asyncio.create_task(request)
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not task.done() and not await database.fetch_rows(SELECT_BLOCKED_CONNECTIONS):
-            await asyncio.wait([task], timeout=POLL_INTERVAL_SECONDS)
-    return task
-
-
-async def run_behind_update(database, statement, request):
-    """Start request while statement is uncommitted, then commit and return request's result."""
-    async with database.begin_transaction() as session:
-        await session.execute(statement)
-        task = await start_blocked_task(database, request)
-    return await task
 
 
 async def test_user_does_not_join_the_waitlist_behind_a_seat_that_is_being_freed(

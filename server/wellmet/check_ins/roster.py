@@ -18,7 +18,7 @@ from wellmet.events.models import PICK_WINDOW, Event
 from wellmet.events.service import get_event, lock_event
 from wellmet.photos.urls import build_thumbnail_url
 from wellmet.users.age import calculate_age
-from wellmet.users.models import User
+from wellmet.users.models import IS_ACTIVE_USER, User
 
 # Signed URLs double an entry's size, and Android cannot read a saved value of over 2 MB.
 MAX_THUMBNAIL_COUNT = 1500
@@ -37,8 +37,7 @@ _SELECT_ROSTER = (
     .where(
         Booking.event_id == bindparam("event_id"),
         Booking.status.in_(TICKET_STATUSES),
-        User.deleted_at.is_(None),
-        User.suspended_at.is_(None),
+        IS_ACTIVE_USER,
     )
 )
 _SELECT_ROSTER_ENTRY = _SELECT_ROSTER.where(Booking.id == bindparam("booking_id"))

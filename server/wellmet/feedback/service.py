@@ -12,6 +12,7 @@ from wellmet.core.errors import DomainError, ForbiddenError
 from wellmet.events.models import Event
 from wellmet.feedback.models import Feedback
 from wellmet.feedback.schemas import FeedbackInput
+from wellmet.users.service import validate_active_user
 
 
 class FeedbackNotAllowedError(ForbiddenError):
@@ -55,6 +56,7 @@ async def save_feedback(
     user_id: UUID,
     now: datetime,
 ) -> Feedback:
+    await validate_active_user(session, user_id)
     columns = {"rating": feedback_input.rating, "comment": feedback_input.comment or None}
     statement = (
         insert(Feedback)

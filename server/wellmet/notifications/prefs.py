@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.notifications.models import NotificationPref
 from wellmet.notifications.schemas import NotificationPrefs
+from wellmet.users.service import validate_active_user
 
 DEFAULT_PREFS = NotificationPrefs(reminders=True, matches=True, feedback=True, releases=True)
 
@@ -17,6 +18,7 @@ async def get_prefs(session: AsyncSession, *, user_id: UUID) -> NotificationPref
 
 
 async def save_prefs(session: AsyncSession, *, user_id: UUID, prefs: NotificationPrefs) -> None:
+    await validate_active_user(session, user_id)
     toggles = prefs.model_dump()
     await session.execute(
         insert(NotificationPref)

@@ -1,6 +1,7 @@
 """Decoding and re-encoding of uploads. CPU-bound: call it off the event loop."""
 
 from io import BytesIO
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
@@ -24,9 +25,9 @@ class PhotoTooLargeError(DomainError):
     code = "photo_too_large"
 
 
-def encode_photo(content: bytes, *, purpose: PhotoPurpose) -> dict[PhotoSize, bytes]:
-    """Return content as an upright JPEG without metadata in each size. Profiles are square."""
-    image = _decode_image(content)
+def encode_photo(file: BinaryIO, *, purpose: PhotoPurpose) -> dict[PhotoSize, bytes]:
+    """Return file as an upright JPEG without metadata in each size. Profiles are square."""
+    image = _decode_image(file.read())
     resize_image = ImageOps.fit if purpose is PhotoPurpose.PROFILE else _shrink_image
     encoded_photos = {}
     for size, edge_length in EDGE_LENGTHS.items():

@@ -28,7 +28,7 @@ async def upload_photo(
     if purpose is PhotoPurpose.COVER:
         await require_staff(current_user)
     photo = await service.create_photo(
-        context, owner_id=current_user.id, purpose=purpose, content=await file.read()
+        context, owner_id=current_user.id, purpose=purpose, file=file.file
     )
     if purpose is PhotoPurpose.COVER:
         return UploadedPhoto(id=photo.id, url=build_cover_url(context.settings, photo.id))

@@ -5,13 +5,14 @@ from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from functools import partial
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import any_, delete, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.core.context import AppContext
-from wellmet.core.errors import NotFoundError, ValidationFailedError
+from wellmet.core.errors import NotFoundError, UnauthenticatedError, ValidationFailedError
 from wellmet.events.models import Event
 from wellmet.photos.models import Photo, PhotoPurpose, PhotoSize
 from wellmet.photos.processing import encode_photo
@@ -22,7 +23,7 @@ UNUSED_UPLOAD_LIFETIME = timedelta(days=1)
 PURGE_BATCH_SIZE = 1000
 UPLOAD_LIMIT = RateLimit(name="photo_uploads_per_user", max_count=60, period=timedelta(hours=1))
 
-# One thread, because a decoded 50-megapixel PNG takes 200 MB.
+# One thread, because a decoded 50-megapixel PNG takes 200 MB. Queued uploads stay on disk.
 _encoder = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoder")
 
 
@@ -31,7 +32,7 @@ def get_file_key(photo_id: UUID, *, purpose: PhotoPurpose, size: PhotoSize) -> s
 
 
 async def create_photo(
-    context: AppContext, *, owner_id: UUID, purpose: PhotoPurpose, content: bytes
+    context: AppContext, *, owner_id: UUID, purpose: PhotoPurpose, file: BinaryIO
 ) -> Photo:
     now = context.clock.get_time()
     photo = Photo(
@@ -45,12 +46,24 @@ async def create_photo(
         await enforce_rate_limit(session, limit=UPLOAD_LIMIT, subject=str(owner_id), now=now)
         session.add(photo)
     encoded_photos = await asyncio.get_running_loop().run_in_executor(
-        _encoder, partial(encode_photo, content, purpose=purpose)
+        _encoder, partial(encode_photo, file, purpose=purpose)
     )
     for size, encoded_photo in encoded_photos.items():
         key = get_file_key(photo.id, purpose=purpose, size=size)
         await context.photo_store.write_file(key, encoded_photo)
+
+    # A deletion that committed meanwhile ran its purge before these files existed.
+    if await context.database.fetch_rows(
+        select(User.id).where(User.id == owner_id, User.deleted_at.is_not(None))
+    ):
+        await _delete_files(context, photo.id, purpose=purpose)
+        raise UnauthenticatedError(f"owner_id={owner_id} was deleted during the upload")
     return photo
+
+
+async def _delete_files(context: AppContext, photo_id: UUID, *, purpose: PhotoPurpose) -> None:
+    for size in PhotoSize:
+        await context.photo_store.delete_file(get_file_key(photo_id, purpose=purpose, size=size))
 
 
 async def read_photo(
@@ -114,6 +127,4 @@ async def purge_unused_photos(context: AppContext) -> None:
         await session.execute(update(Photo).where(is_due).values(usage_check_at=None))
         # Files go before the commit, so that a crash cannot leave a file without its row.
         for photo_id, purpose in deleted_photos:
-            for size in PhotoSize:
-                key = get_file_key(photo_id, purpose=purpose, size=size)
-                await context.photo_store.delete_file(key)
+            await _delete_files(context, photo_id, purpose=purpose)

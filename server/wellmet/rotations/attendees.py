@@ -11,7 +11,7 @@ from wellmet.bookings.models import Booking, BookingStatus
 from wellmet.moderation.models import Block
 from wellmet.rotations.planner import Pair
 from wellmet.rotations.schemas import RotationAttendee
-from wellmet.users.models import User
+from wellmet.users.models import IS_ACTIVE_USER, User
 
 
 def select_attendees(event_id: UUID) -> Select[*tuple[Any, ...]]:
@@ -27,8 +27,7 @@ def select_attendees(event_id: UUID) -> Select[*tuple[Any, ...]]:
         .where(
             Booking.event_id == event_id,
             Booking.status == BookingStatus.CHECKED_IN,
-            User.deleted_at.is_(None),
-            User.suspended_at.is_(None),
+            IS_ACTIVE_USER,
         )
     )
 

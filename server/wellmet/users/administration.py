@@ -9,11 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wellmet.core.errors import DomainError
 from wellmet.photos.models import Photo
 from wellmet.photos.service import release_photos
-from wellmet.users.models import Role, User
+from wellmet.users.models import IS_ACTIVE_USER, Role, User
 
-IS_ACTIVE_STAFF = and_(
-    User.role == Role.STAFF, User.suspended_at.is_(None), User.deleted_at.is_(None)
-)
+IS_ACTIVE_STAFF = and_(User.role == Role.STAFF, IS_ACTIVE_USER)
 _LOCK_STAFF_REMOVAL = select(func.pg_advisory_xact_lock(func.hashtext("staff_removal")))
 
 

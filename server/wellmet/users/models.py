@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, Uuid, false
+from sqlalchemy import Computed, Uuid, and_, false
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -50,3 +50,6 @@ class User(Base):
     created_at: Mapped[datetime]
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+
+
+IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deleted_at.is_(None))

@@ -7,13 +7,13 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.core.errors import NotFoundError, ValidationFailedError
+from wellmet.core.errors import NotFoundError, UnauthenticatedError, ValidationFailedError
 from wellmet.core.settings import Settings
 from wellmet.photos.models import PhotoPurpose
 from wellmet.photos.service import release_photos, validate_photo_ids
 from wellmet.photos.urls import build_profile_photo_url, build_thumbnail_url
 from wellmet.users.age import MIN_AGE, calculate_age
-from wellmet.users.models import Gender, Role, User
+from wellmet.users.models import IS_ACTIVE_USER, Gender, Role, User
 from wellmet.users.schemas import ProfileUpdate, UserResponse
 
 
@@ -30,6 +30,20 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     if user is None or user.deleted_at is not None:
         raise NotFoundError(f"no account has user_id={user_id}")
     return user
+
+
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> User | None:
+    """Return the user unless suspended or deleted, and keep them so until the transaction ends."""
+    users = await session.scalars(
+        select(User).where(User.id == user_id, IS_ACTIVE_USER).with_for_update(read=True)
+    )
+    return users.one_or_none()
+
+
+async def validate_active_user(session: AsyncSession, user_id: UUID) -> None:
+    """Call this before storing user_id's data, or the write could follow their deletion."""
+    if await lock_active_user(session, user_id) is None:
+        raise UnauthenticatedError(f"user_id={user_id} was suspended or deleted during the request")
 
 
 async def grant_staff_role(session: AsyncSession, *, email: str, now: datetime) -> User:
