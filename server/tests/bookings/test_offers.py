@@ -110,6 +110,18 @@ async def test_offer_keeps_the_side_chosen_on_joining(
     assert [offer.rotation_side for offer in await list_offers(database)] == ["men"]
 
 
+async def test_offer_has_a_side_if_its_user_became_non_binary_while_waiting(
+    client, event, free_the_seat, factory, database
+):
+    await factory.update_row(event, pairing_format=PairingFormat.WOMEN_MEET_MEN)
+    await client.put(f"/events/{event.id}/waitlist")
+    await factory.update_row(client.user, gender=Gender.NON_BINARY)
+
+    await free_the_seat()
+
+    assert [offer.rotation_side for offer in await list_offers(database)] == ["women"]
+
+
 async def test_offer_outlasts_the_10_minute_limit(client, offer, callbacks, clock, context):
     clock.advance_time(minutes=119)
     await run_payment_jobs(context)

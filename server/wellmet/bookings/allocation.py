@@ -23,7 +23,7 @@ from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from wellmet.bookings.codes import generate_booking_code
-from wellmet.bookings.eligibility import IS_ACTIVE_USER, get_rotation_side
+from wellmet.bookings.eligibility import get_rotation_side
 from wellmet.bookings.models import (
     HOLD_DURATION,
     OFFER_DURATION,
@@ -33,7 +33,7 @@ from wellmet.bookings.models import (
 )
 from wellmet.events.models import Event
 from wellmet.events.records import EventRecord
-from wellmet.users.models import Gender, User
+from wellmet.users.models import IS_ACTIVE_USER, Gender, User
 
 # The event columns from which a caller decides that an applicant may book.
 SALE_TERMS = (

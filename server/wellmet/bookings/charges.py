@@ -12,7 +12,7 @@ from wellmet.adapters.payment_gateway import (
     RefundedCharge,
 )
 from wellmet.bookings.cancellation import end_bookings, end_expired_holds, end_ticket
-from wellmet.bookings.eligibility import is_eligible, lock_active_user
+from wellmet.bookings.eligibility import get_rotation_side, is_eligible
 from wellmet.bookings.models import Booking, BookingStatus, CancellationReason
 from wellmet.bookings.offers import delete_waitlist_entries
 from wellmet.bookings.service import (
@@ -34,6 +34,7 @@ from wellmet.payments.refunds import (
     record_refund_failure,
     record_refund_success,
 )
+from wellmet.users.service import lock_active_user
 
 
 async def _can_issue_ticket(
@@ -58,6 +59,10 @@ async def _record_ticket_charge(
     event, booking, payment = locked
     if not booking.is_active:
         await delete_waitlist_entries(session, event_id=event.id, user_ids=[booking.user_id])
+        # An ended hold does not prevent a change of pairing_format.
+        booking.rotation_side = get_rotation_side(
+            event, booking.quota_gender, booking.rotation_side
+        )
     await issue_ticket(session, event, booking, now=now)
     if booking.payment_ref != payment.payment_ref:
         # An earlier attempt has paid, so the latest one must not.

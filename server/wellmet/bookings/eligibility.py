@@ -1,20 +1,14 @@
 """The sale rules as refusals, and the other checks on someone who asks for a seat."""
 
 from datetime import datetime
-from uuid import UUID
-
-from sqlalchemy import and_, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings import errors
 from wellmet.bookings.models import RotationSide
-from wellmet.core.errors import DomainError, UnauthenticatedError, ValidationFailedError
+from wellmet.core.errors import DomainError, ValidationFailedError
 from wellmet.events.models import Event, PairingFormat
 from wellmet.events.records import EventRecord
 from wellmet.events.sale_rules import Participation, Viewer, ViewerAction, get_viewer_action
-from wellmet.users.models import Gender, User
-
-IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deleted_at.is_(None))
+from wellmet.users.models import Gender
 
 _BUY_ACTIONS = (ViewerAction.BUY, ViewerAction.BUY_EARLY_ACCESS)
 _ERROR_BY_ACTION: dict[ViewerAction, type[DomainError]] = {
@@ -72,16 +66,3 @@ def validate_rotation_side(
             f"rotationSide is required with pairing_format={event.pairing_format}",
             fields={"rotationSide": "required"},
         )
-
-
-async def lock_active_user(session: AsyncSession, user_id: UUID) -> User | None:
-    """Return the user unless suspended or deleted, and keep them so until the transaction ends."""
-    users = await session.scalars(
-        select(User).where(User.id == user_id, IS_ACTIVE_USER).with_for_update(read=True)
-    )
-    return users.one_or_none()
-
-
-async def validate_active_user(session: AsyncSession, user_id: UUID) -> None:
-    if await lock_active_user(session, user_id) is None:
-        raise UnauthenticatedError(f"user_id={user_id} was suspended or deleted during the request")

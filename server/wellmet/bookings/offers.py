@@ -8,15 +8,13 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.allocation import SeatApplicant, allocate_seats
-from wellmet.bookings.eligibility import IS_ACTIVE_USER, is_eligible
-from wellmet.bookings.models import (
-    WaitlistEntry,
-)
+from wellmet.bookings.eligibility import is_eligible
+from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import Event
 from wellmet.events.sale_rules import count_seats_left
 from wellmet.notifications.payloads import WaitlistOfferPayload
 from wellmet.notifications.service import record_notifications
-from wellmet.users.models import Gender, User
+from wellmet.users.models import IS_ACTIVE_USER, Gender, User
 
 _SELECT_WAITLIST = (
     select(User, WaitlistEntry.rotation_side)

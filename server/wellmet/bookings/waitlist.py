@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased
 from wellmet.auth.sessions import AuthenticatedUser
 from wellmet.bookings.cancellation import end_expired_holds
 from wellmet.bookings.eligibility import (
-    validate_active_user,
+    get_rotation_side,
     validate_rotation_side,
     validate_viewer_action,
 )
@@ -28,6 +28,7 @@ from wellmet.events.models import Event, EventStatus
 from wellmet.events.responses import build_event_summary
 from wellmet.events.sale_rules import ViewerAction
 from wellmet.events.service import lock_event
+from wellmet.users.service import validate_active_user
 
 _OtherEntry = aliased(WaitlistEntry)
 _POSITION = (
@@ -93,10 +94,11 @@ async def add_waitlist_entry(
         validate_viewer_action(event, user, expected_actions=(ViewerAction.JOIN_WAITLIST,), now=now)
         validate_rotation_side(event, user.gender, chosen_side)
         await validate_active_user(session, user.id)
+        side = get_rotation_side(event, user.gender, chosen_side)
         await session.execute(
             insert(WaitlistEntry)
-            .values(**key, rotation_side=chosen_side, created_at=now)
-            .on_conflict_do_update(index_elements=list(key), set_={"rotation_side": chosen_side})
+            .values(**key, rotation_side=side, created_at=now)
+            .on_conflict_do_update(index_elements=list(key), set_={"rotation_side": side})
         )
         row = (await session.execute(_SELECT_ENTRY, key)).one()
     return _build_entry_response(context.settings, row)

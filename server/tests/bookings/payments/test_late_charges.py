@@ -11,7 +11,7 @@ from tests.support.payments import (
     start_purchase,
 )
 from wellmet.bookings.jobs import release_expired_holds
-from wellmet.events.models import EventStatus
+from wellmet.events.models import EventStatus, PairingFormat
 from wellmet.users.models import Gender
 from wellmet.workflows.send_refunds import send_refunds
 
@@ -173,3 +173,15 @@ async def test_decline_of_an_earlier_attempt_leaves_the_later_one_pending(
     await callbacks.deliver_events()
 
     assert (await fetch_booking(client, first_purchase.booking_id))["paymentStatus"] == "pending"
+
+
+async def test_reinstated_booking_follows_a_pairing_format_set_after_its_hold_ended(
+    client, event, factory, callbacks
+):
+    purchase = await start_purchase(client, event)
+    await client.post(f"/bookings/{purchase.booking_id}/cancel")
+    await factory.update_row(event, pairing_format=PairingFormat.WOMEN_MEET_MEN)
+
+    await callbacks.complete_purchase(purchase)
+
+    assert (await fetch_booking(client, purchase.booking_id))["rotationSide"] == "women"
