@@ -202,6 +202,30 @@ async def test_mail_outage_is_reported(anonymous_client, mailer):
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
 
 
+async def test_codes_that_were_not_sent_do_not_count_towards_the_address_limit(
+    anonymous_client, mailer
+):
+    mailer.is_available = False
+    for _ in range(5):
+        await anonymous_client.post("/auth/request", json={"email": EMAIL})
+    mailer.is_available = True
+
+    response = await anonymous_client.post("/auth/request", json={"email": EMAIL})
+
+    assert response.status_code == 204
+
+
+async def test_code_that_was_not_sent_leaves_the_previous_code_valid(
+    request_code, verify_code, anonymous_client, mailer
+):
+    code = await request_code()
+    mailer.is_available = False
+
+    await anonymous_client.post("/auth/request", json={"email": EMAIL})
+
+    assert (await verify_code(code)).status_code == 200
+
+
 async def test_suspended_address_cannot_sign_in(request_code, verify_code, factory, settings):
     email_hash = sign_in.hash_email(settings, EMAIL)
     await factory.save_row(SuspendedAddress(email_hash=email_hash, created_at=factory.now))

@@ -3,6 +3,7 @@ import socketio
 from sqlalchemy import text
 
 from tests.support.live_server import RecordingSocket, wait_until
+from wellmet.auth.jobs import purge_expired_credentials
 
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 1}, {"token": "malformed"}])
@@ -31,6 +32,15 @@ async def test_sign_out_disconnects_only_that_sessions_socket(client, factory, c
 
     await wait_until(lambda: not socket.connected)
     assert other_socket.connected
+
+
+async def test_purge_disconnects_the_socket_of_an_expired_session(client, connect_socket, context):
+    socket = await connect_socket(client.token)
+    context.clock.advance_time(days=90)
+
+    await purge_expired_credentials(context)
+
+    await wait_until(lambda: not socket.connected)
 
 
 async def test_sockets_must_reconnect_after_a_broadcast_gap(client, connect_socket, database):

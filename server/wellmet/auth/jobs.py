@@ -2,7 +2,8 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from wellmet.auth.models import SignInCode, UserSession
+from wellmet.auth.models import SignInCode
+from wellmet.auth.sessions import revoke_expired_sessions
 from wellmet.core.context import AppContext
 from wellmet.core.jobs import Job
 from wellmet.rate_limits.service import delete_ended_windows
@@ -18,7 +19,7 @@ async def purge_expired_credentials(context: AppContext) -> None:
         await session.execute(
             delete(SignInCode).where(SignInCode.expires_at <= now - EXPIRED_CODE_RETENTION)
         )
-        await session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+        await revoke_expired_sessions(session, now=now)
 
 
 JOBS = [Job(purge_expired_credentials, interval_seconds=3600)]

@@ -14,7 +14,7 @@ from wellmet.core.broadcast import publish_ids
 from wellmet.core.context import AppContext
 from wellmet.core.errors import UnauthenticatedError
 from wellmet.core.settings import Settings
-from wellmet.users.models import Gender, Role, User
+from wellmet.users.models import IS_ACTIVE_USER, Gender, Role, User
 
 SESSION_LIFETIME = timedelta(days=90)
 SESSION_REVOKED_TOPIC = "session_revoked"
@@ -47,8 +47,7 @@ _SELECT_AUTHENTICATED_USER = (
     .where(
         UserSession.id == bindparam("session_id"),
         UserSession.expires_at > bindparam("now"),
-        User.suspended_at.is_(None),
-        User.deleted_at.is_(None),
+        IS_ACTIVE_USER,
     )
 )
 
@@ -99,6 +98,10 @@ async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
 
 async def revoke_user_sessions(session: AsyncSession, *, user_id: UUID) -> None:
     await _revoke_sessions(session, UserSession.user_id == user_id)
+
+
+async def revoke_expired_sessions(session: AsyncSession, *, now: datetime) -> None:
+    await _revoke_sessions(session, UserSession.expires_at <= now)
 
 
 async def _revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -23,7 +23,7 @@ from wellmet.core.context import AppContext
 from wellmet.core.settings import Settings
 from wellmet.core.signing import compute_keyed_hash
 from wellmet.core.templates import render_email
-from wellmet.rate_limits.service import RateLimit, enforce_rate_limit
+from wellmet.rate_limits.service import RateLimit, decrement_request_count, enforce_rate_limit
 from wellmet.users.service import build_user_response, get_or_create_user
 
 logger = structlog.get_logger()
@@ -45,24 +45,18 @@ def _hash_code(settings: Settings, *, email: str, code: str) -> str:
 
 
 async def send_sign_in_code(context: AppContext, *, email: str, client_ip: str) -> None:
-    """Mail a new code to email. It replaces the previous code and keeps the failed attempts."""
+    """Mail a new code to email. It replaces the previous code and keeps the failed attempts.
+
+    A code that could not be mailed is not stored, and counts only towards CLIENT_IP_LIMIT.
+    """
     settings, now = context.settings, context.clock.get_time()
-    code = f"{secrets.randbelow(1_000_000):06}"
     email_hash = hash_email(settings, email)
     ip_hash = compute_keyed_hash(settings, purpose="client_ip", value=client_ip)
-    values = {
-        "code_hash": _hash_code(settings, email=email, code=code),
-        "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
-    }
     async with context.database.begin_transaction() as session:
         await enforce_rate_limit(session, limit=CLIENT_IP_LIMIT, subject=ip_hash, now=now)
         await enforce_rate_limit(session, limit=ADDRESS_LIMIT, subject=email_hash, now=now)
-        await session.execute(
-            insert(SignInCode)
-            .values(email_hash=email_hash, **values)
-            .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=values)
-        )
 
+    code = f"{secrets.randbelow(1_000_000):06}"
     message = render_email(
         settings,
         "sign_in_code",
@@ -76,7 +70,23 @@ async def send_sign_in_code(context: AppContext, *, email: str, client_ip: str) 
         await context.mailer.send_message(message)
     except MailDeliveryError as error:
         logger.warning("sign_in_code_not_sent", exc_info=True)
+        async with context.database.begin_transaction() as session:
+            await decrement_request_count(session, limit=ADDRESS_LIMIT, subject=email_hash)
         raise MailUnavailableError("the mail server did not accept the sign-in code") from error
+    await _store_code(context, email=email, code=code)
+
+
+async def _store_code(context: AppContext, *, email: str, code: str) -> None:
+    values = {
+        "code_hash": _hash_code(context.settings, email=email, code=code),
+        "expires_at": context.clock.get_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    async with context.database.begin_transaction() as session:
+        await session.execute(
+            insert(SignInCode)
+            .values(email_hash=hash_email(context.settings, email), **values)
+            .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=values)
+        )
 
 
 async def verify_sign_in_code(context: AppContext, *, email: str, code: str) -> SessionResponse:

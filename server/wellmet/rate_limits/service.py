@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, case, delete
+from sqlalchemy import bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,9 @@ class RateLimit:
     name: str
     max_count: int
     period: timedelta
+
+    def get_window_key(self, subject: str) -> str:
+        return f"{self.name}:{subject}"
 
 
 _HAS_ENDED = RateLimitWindow.ends_at <= bindparam("now")
@@ -43,7 +46,11 @@ async def enforce_rate_limit(
     connection = await session.connection()
     result = await connection.execute(
         _COUNT_REQUEST,
-        {"window_key": f"{limit.name}:{subject}", "now": now, "new_ends_at": now + limit.period},
+        {
+            "window_key": limit.get_window_key(subject),
+            "now": now,
+            "new_ends_at": now + limit.period,
+        },
     )
     request_count, ends_at = result.one()
     if request_count > limit.max_count:
@@ -51,6 +58,15 @@ async def enforce_rate_limit(
             f"{limit.name} is limited to {limit.max_count} in {limit.period.total_seconds():g} s",
             retry_after=ends_at - now,
         )
+
+
+async def decrement_request_count(session: AsyncSession, *, limit: RateLimit, subject: str) -> None:
+    """Stop counting one request by subject that had no effect."""
+    await session.execute(
+        update(RateLimitWindow)
+        .where(RateLimitWindow.key == limit.get_window_key(subject))
+        .values(request_count=RateLimitWindow.request_count - 1)
+    )
 
 
 async def delete_ended_windows(session: AsyncSession, *, now: datetime) -> None:
