@@ -36,6 +36,8 @@ REQUEST_TIMEOUT_SECONDS = 6
 MAX_NETWORK_RETRIES = 1
 # Stripe's minimum is 30 minutes. This is a backstop: a job expires a session when its hold ends.
 SESSION_LIFETIME_SECONDS = 35 * 60
+# Any other error, such as a revoked key or a restricted account, lasts until the operator acts.
+TRANSIENT_ERRORS = (stripe.APIConnectionError, stripe.APIError, stripe.RateLimitError)
 
 
 @contextmanager
@@ -44,7 +46,8 @@ def _convert_stripe_errors() -> Iterator[None]:
         yield
     except stripe.StripeError as error:
         details = {"error_type": type(error).__name__, "http_status": error.http_status}
-        logger.warning("processor_call_failed", error_code=error.code, **details)
+        log_failure = logger.warning if isinstance(error, TRANSIENT_ERRORS) else logger.error
+        log_failure("processor_call_failed", error_code=error.code, **details)
         raise ProcessorUnavailableError(f"the call to the processor failed: {details}") from error
 
 

@@ -1,6 +1,6 @@
 """Starting and abandoning a payment attempt for a held booking."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -16,6 +16,10 @@ from wellmet.core.errors import NotFoundError
 from wellmet.events.models import Event
 from wellmet.payments.attempts import end_payment_attempts, record_payment_attempt
 from wellmet.payments.models import Payment, PaymentStatus
+from wellmet.rate_limits.service import RateLimit, enforce_rate_limit
+
+# All buyers share the processor's request limit.
+CHECKOUT_LIMIT = RateLimit(name="checkouts_per_user", max_count=20, period=timedelta(minutes=1))
 
 
 class CheckoutState(NamedTuple):
@@ -101,6 +105,8 @@ async def start_checkout(context: AppContext, *, booking_id: UUID, user_id: UUID
     if open_checkout := state.get_open_checkout():
         return open_checkout
 
+    async with context.database.begin_transaction() as session:
+        await enforce_rate_limit(session, limit=CHECKOUT_LIMIT, subject=str(user_id), now=now)
     return_url = f"{context.settings.public_url}/payments/return"
     request = CheckoutRequest(
         payment_id=uuid4(),

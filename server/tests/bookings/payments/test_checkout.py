@@ -53,6 +53,24 @@ async def test_parallel_intents_share_one_checkout(client, event, database):
     assert {purchase.payment_ref for purchase in purchases} == {payment.payment_ref}
 
 
+async def test_21st_checkout_in_a_minute_does_not_reach_the_processor(client, event, processor):
+    for _ in range(20):
+        await release_hold(client, (await start_purchase(client, event)).booking_id)
+    hold = await hold_seat(client, event)
+
+    response = await post_intent(client, hold["id"])
+
+    assert (response.status_code, len(processor.sessions)) == (429, 20)
+
+
+async def test_requests_for_an_open_checkout_are_not_rate_limited(client, event):
+    hold = await hold_seat(client, event)
+
+    responses = [await post_intent(client, hold["id"]) for _ in range(21)]
+
+    assert {response.status_code for response in responses} == {200}
+
+
 async def test_intent_is_refused_once_the_hold_has_run_out(client, event, clock):
     hold = await hold_seat(client, event)
     clock.advance_time(minutes=10)

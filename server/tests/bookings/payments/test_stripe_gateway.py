@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 from fastapi import FastAPI
+from structlog.testing import capture_logs
 
 from dev.processor.api import Faults
 from dev.processor.callbacks import sign_event
@@ -130,6 +131,21 @@ async def test_error_that_is_not_about_the_charge_does_not_fail_its_refund(
 
     with pytest.raises(ProcessorUnavailableError):
         await gateway.refund_charge(charge.charge_ref, idempotency_key="key")
+
+
+@pytest.mark.parametrize(
+    ("error_status", "expected_level"),
+    [(401, "error"), (403, "error"), (400, "error"), (429, "warning")],
+)
+async def test_only_a_failure_that_no_retry_cures_is_logged_as_an_error(
+    gateway, processor, error_status, expected_level
+):
+    processor.faults = Faults(error_status=error_status)
+
+    with capture_logs() as logs, pytest.raises(ProcessorUnavailableError):
+        await gateway.create_checkout(REQUEST)
+
+    assert [log["log_level"] for log in logs] == [expected_level]
 
 
 async def test_refused_connection_is_an_outage(settings):
