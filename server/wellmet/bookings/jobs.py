@@ -6,7 +6,7 @@ from wellmet.bookings.eligibility import is_eligible
 from wellmet.bookings.models import Booking, BookingStatus, WaitlistEntry
 from wellmet.bookings.offers import offer_free_seats
 from wellmet.core.context import AppContext
-from wellmet.core.jobs import Job
+from wellmet.core.jobs import Job, isolate_event_failure
 from wellmet.events.models import Event, EventStatus
 from wellmet.events.service import lock_event
 from wellmet.users.models import User
@@ -33,8 +33,9 @@ async def release_expired_holds(context: AppContext) -> None:
     async with context.database.open_read_session() as session:
         event_ids = list(await session.scalars(_SELECT_EVENTS_WITH_EXPIRED_HOLDS, {"now": now}))
     for event_id in event_ids:
-        async with context.database.begin_transaction() as session:
-            await end_expired_holds(session, await lock_event(session, event_id), now=now)
+        with isolate_event_failure(event_id):
+            async with context.database.begin_transaction() as session:
+                await end_expired_holds(session, await lock_event(session, event_id), now=now)
 
 
 async def offer_seats_to_newly_eligible_users(context: AppContext) -> None:
@@ -47,8 +48,9 @@ async def offer_seats_to_newly_eligible_users(context: AppContext) -> None:
         rows = await session.execute(_SELECT_USERS_WAITING_FOR_FREE_SEATS, {"now": now})
         event_ids = {event.id for event, user in rows if is_eligible(event, user, now=now)}
     for event_id in event_ids:
-        async with context.database.begin_transaction() as session:
-            await offer_free_seats(session, await lock_event(session, event_id), now=now)
+        with isolate_event_failure(event_id):
+            async with context.database.begin_transaction() as session:
+                await offer_free_seats(session, await lock_event(session, event_id), now=now)
 
 
 async def purge_ended_waitlists(context: AppContext) -> None:

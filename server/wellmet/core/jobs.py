@@ -1,15 +1,19 @@
 """Periodic jobs. Every process runs every job, so each must be an idempotent sweep."""
 
 import asyncio
-from collections.abc import AsyncIterator, Callable, Coroutine, Iterable
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable, Coroutine, Iterable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from wellmet.core.context import AppContext
+
+logger = structlog.get_logger()
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
@@ -18,6 +22,15 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 class Job:
     run: Callable[[AppContext], Coroutine[Any, Any, None]]
     interval_seconds: int
+
+
+@contextmanager
+def isolate_event_failure(event_id: UUID) -> Iterator[None]:
+    """Log and suppress an exception, so that a job continues with its other events."""
+    try:
+        yield
+    except Exception:
+        logger.exception("job_failed_for_event", event_id=str(event_id))
 
 
 @asynccontextmanager
