@@ -4,7 +4,13 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from tests.support.moderation import fetch_all_pages, fetch_items, fetch_json, list_audit_actions
+from tests.support.moderation import (
+    fetch_all_pages,
+    fetch_items,
+    fetch_json,
+    list_audit_actions,
+    resolve_report,
+)
 from wellmet.users.administration import IS_ACTIVE_STAFF
 from wellmet.users.models import User
 
@@ -140,3 +146,14 @@ async def test_update_that_changes_nothing_is_not_audited(staff_client, client):
     await update_member(staff_client, client.user, earlyAccess=False, role="attendee")
 
     assert await list_audit_actions(staff_client, client.user) == []
+
+
+async def test_own_audit_log_does_not_reveal_a_dismissed_report(
+    staff_client, create_client, factory
+):
+    reported_client = await create_client(await factory.create_staff())
+    report = await factory.create_report(reported=reported_client.user)
+
+    await resolve_report(staff_client, report, "dismissed")
+
+    assert await list_audit_actions(reported_client, reported_client.user) == []

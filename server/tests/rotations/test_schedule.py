@@ -69,6 +69,21 @@ async def test_deleted_partner_looks_like_a_bye(
     assert list_partner_names(await fetch_schedule(participants[0])) == [None, "Dev", "Sam"]
 
 
+async def test_match_who_blocks_after_the_event_looks_like_a_deleted_partner(
+    rotation_client, participants, factory, event, clock, create_client, fetch_schedule
+):
+    await rotation_client.plan_rounds()
+    clock.set_time(event.ends_at)
+    match = await factory.create_match(
+        event=event, user=participants[0], other_user=participants[3]
+    )
+    partner_client = await create_client(participants[3])
+
+    await partner_client.post(f"/matches/{match.id}/block")
+
+    assert list_partner_names(await fetch_schedule(participants[0])) == [None, "Dev", "Sam"]
+
+
 async def test_starting_a_round_notifies_the_attendee_socket(
     rotation_client, participants, factory, connect_socket, fetch_schedule
 ):

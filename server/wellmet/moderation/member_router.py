@@ -73,4 +73,6 @@ async def list_audit_entries(
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[AuditEntryResponse]:
     """List the staff actions on one member, newest first."""
-    return await fetch_audit_page(context, user_id=user_id, cursor=cursor, limit=limit)
+    return await fetch_audit_page(
+        context, user_id=user_id, staff_id=staff_user.id, cursor=cursor, limit=limit
+    )

@@ -66,7 +66,7 @@ async def update_member_access(
 
 
 async def fetch_audit_page(
-    context: AppContext, *, user_id: UUID, cursor: str | None, limit: int
+    context: AppContext, *, user_id: UUID, staff_id: UUID, cursor: str | None, limit: int
 ) -> Page[AuditEntryResponse]:
     statement = (
         select(AuditEntry, User, Event.title)
@@ -76,6 +76,9 @@ async def fetch_audit_page(
         .order_by(AuditEntry.id.desc())
         .limit(limit + 1)
     )
+    if user_id == staff_id:
+        # A dismissal would reveal a report on the caller.
+        statement = statement.where(AuditEntry.action != AuditAction.REPORT_DISMISSED)
     if last_id := decode_cursor(cursor, SEQUENCE_KEY):
         statement = statement.where(AuditEntry.id < last_id)
     async with context.database.open_read_session() as session:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.models import Booking
@@ -12,7 +12,9 @@ from wellmet.events.models import Event
 from wellmet.events.responses import build_event_summary
 from wellmet.events.service import get_event
 from wellmet.matching.errors import NotCheckedInError
-from wellmet.moderation.models import is_hidden_by_block
+from wellmet.matching.matches import has_member
+from wellmet.matching.models import Match
+from wellmet.moderation.models import has_blocked, is_hidden_by_block
 from wellmet.rotations.attendees import select_attendees
 from wellmet.rotations.models import Rotation, RotationAssignment
 from wellmet.rotations.schemas import SchedulePartner, ScheduleResponse, ScheduleRound
@@ -30,11 +32,18 @@ def _build_round(row: AnyRow) -> ScheduleRound:
 async def _list_rounds(session: AsyncSession, event: Event, viewer: AnyRow) -> list[ScheduleRound]:
     """Return viewer's rounds. A pairing with an absent or blocked partner becomes a bye."""
     partners = select_attendees(event.id).subquery()
+    is_match = (
+        exists()
+        .where(has_member(viewer.user_id), has_member(partners.c.user_id))
+        .correlate_except(Match)
+    )
     is_visible_partner = and_(
         partners.c.booking_id == RotationAssignment.partner_booking_id,
         ~is_hidden_by_block(
             viewer_id=viewer.user_id, other_id=partners.c.user_id, picks_open_at=event.ends_at
         ),
+        # To a match, a block at any time must look the same as a deletion.
+        ~and_(is_match, has_blocked(partners.c.user_id, viewer.user_id)),
     )
     rows = await session.execute(
         select(RotationAssignment.round_number, RotationAssignment.table_number, partners)
