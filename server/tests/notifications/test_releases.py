@@ -92,16 +92,24 @@ async def test_notice_respects_the_releases_toggle(run_jobs, database, factory, 
     assert await list_notifications(database, user) == []
 
 
-async def test_notice_reaches_only_the_age_band(run_jobs, database, factory, event):
-    users = [await factory.create_attendee(age=age) for age in (24, 25, 35, 36)]
+async def test_notice_does_not_depend_on_the_age_band(run_jobs, database, factory, event):
+    users = [await factory.create_attendee(age=age) for age in (24, 30, 36)]
 
     await run_jobs(at=event.public_sale_from)
 
-    assert await count_notices(database, users) == [0, 1, 1, 0]
+    assert await count_notices(database, users) == [1, 1, 1]
 
 
-async def test_ticket_holder_gets_no_notice(run_jobs, database, factory, event, user):
-    await factory.create_paid_booking(event=event, user=user)
+async def test_account_without_a_profile_gets_no_notice(run_jobs, database, factory, event):
+    user = await factory.create_user()
+
+    await run_jobs(at=event.public_sale_from)
+
+    assert await list_notifications(database, user) == []
+
+
+async def test_suspended_user_gets_no_notice(run_jobs, database, factory, event):
+    user = await factory.create_attendee(suspended_at=factory.now)
 
     await run_jobs(at=event.public_sale_from)
 

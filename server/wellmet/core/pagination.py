@@ -15,6 +15,8 @@ from wellmet.core.schemas import ApiModel, Instant
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+MIN_UUID = UUID(int=0)
+MAX_UUID = UUID(int=2**128 - 1)
 
 PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 

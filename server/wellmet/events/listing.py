@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Executable, Integer, bindparam, func, tupl
 from wellmet.auth.sessions import AuthenticatedUser
 from wellmet.core.context import AppContext
 from wellmet.core.errors import NotFoundError
-from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
+from wellmet.core.pagination import MAX_UUID, TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from wellmet.core.text import normalize_search_text
 from wellmet.events.models import Event, EventStatus
 from wellmet.events.records import SELECT_EVENT_RECORDS, EventRecord
@@ -23,7 +23,6 @@ AGE_GROUP_BOUNDS = {
     AgeGroup.FROM_40_TO_55: (40, 55),
     AgeGroup.FROM_50: (50, MAX_AGE),
 }
-MAX_UUID = UUID(int=2**128 - 1)
 
 _SELECT_VISIBLE_EVENT = SELECT_EVENT_RECORDS.where(
     Event.id == bindparam("event_id"), Event.status != EventStatus.DRAFT

@@ -5,28 +5,24 @@ per-user PushSender: one broadcast makes each process emit it to the users that 
 """
 
 from datetime import datetime, timedelta
-from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, case, exists, func, literal, select, true
 from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.models import Booking
 from wellmet.core.broadcast import publish_ids
 from wellmet.core.context import AppContext
+from wellmet.core.pagination import MAX_UUID, MIN_UUID
 from wellmet.events.models import Event, EventStatus
 from wellmet.notifications.kinds import NotificationKind
 from wellmet.notifications.models import Notification, NotificationFanOut, NotificationPref
 from wellmet.notifications.payloads import NewEventPayload
-from wellmet.users.models import User
+from wellmet.users.models import IS_ACTIVE_USER, User
 
 RELEASE_TOPIC = "release_notice"
 BATCH_SIZE = 5000
 # A sale that opened longer ago than this is not announced.
 MAX_DELAY = timedelta(hours=24)
-MIN_UUID = UUID(int=0)
-MAX_UUID = UUID(int=2**128 - 1)
 
 
 async def record_release_notices(context: AppContext) -> None:
@@ -99,7 +95,7 @@ async def _record_next_batch(
     ).where(
         is_after_cursor,
         User.id <= (last_user_id or MAX_UUID),
-        _is_recipient(event, is_early_window=payload.is_early_access),
+        _is_recipient(is_early_window=payload.is_early_access),
     )
     await session.execute(
         insert(Notification)
@@ -117,18 +113,11 @@ async def _record_next_batch(
         await publish_ids(session, topic=RELEASE_TOPIC, ids=[fan_out_id])
 
 
-def _is_recipient(event: Event, *, is_early_window: bool) -> ColumnElement[bool]:
-    """Match the users who may buy a seat now, have none yet, and allow release notices."""
-    event_date = event.starts_at.astimezone(ZoneInfo(event.time_zone)).date()
-    age = func.date_part("year", func.age(event_date, User.birth_date))
+def _is_recipient(*, is_early_window: bool) -> ColumnElement[bool]:
+    """Match the users whose sale is open and who allow release notices."""
     return and_(
+        IS_ACTIVE_USER,
         User.is_profile_complete,
-        User.suspended_at.is_(None),
-        User.deleted_at.is_(None),
         User.early_access if is_early_window else true(),
-        age.between(event.age_min, event.age_max),
         ~exists().where(NotificationPref.user_id == User.id, ~NotificationPref.releases),
-        ~exists().where(
-            Booking.event_id == event.id, Booking.user_id == User.id, Booking.is_active
-        ),
     )
