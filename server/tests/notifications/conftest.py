@@ -1,3 +1,5 @@
+from email.message import EmailMessage
+
 import pytest
 
 from tests.fakes.push_sender import FakePushSender
@@ -39,3 +41,12 @@ def message_payload(factory, event):
 @pytest.fixture
 def result_payload(event):
     return RoundResultPayload.from_event(event, match_count=1)
+
+
+@pytest.fixture
+def message():
+    message = EmailMessage()
+    message["From"] = "hello@wellmet.test"
+    message["To"] = "maya@wellmet.test"
+    message.set_content("Hello")
+    return message
