@@ -94,6 +94,15 @@ async def test_age_group_needs_two_thirds_overlap(
     assert len(await list_titles(client, ageGroup=age_group)) == expected_count
 
 
+async def test_plus_sign_of_the_oldest_age_group_needs_no_encoding(client, factory):
+    await factory.create_event(title="Over 50s", age_min=50, age_max=99)
+    await factory.create_event(title="Under 35s")
+
+    response = await client.get("/events?ageGroup=50+")
+
+    assert [event["title"] for event in response.json()["items"]] == ["Over 50s"]
+
+
 async def test_every_age_band_appears_under_some_group(client, factory, database):
     template = await factory.create_event(title="25-35")
     columns = {column.key: getattr(template, column.key) for column in Event.__table__.c}

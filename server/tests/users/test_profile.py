@@ -41,6 +41,12 @@ async def test_text_is_trimmed(save_profile):
     assert (user["firstName"], user["city"]) == ("Zoë", "Leeds")
 
 
+async def test_first_name_is_stored_on_one_line(save_profile):
+    user = (await save_profile(firstName="Mary\n\nJane")).json()
+
+    assert user["firstName"] == "Mary Jane"
+
+
 @pytest.mark.parametrize(
     ("field", "value", "expected_code"),
     [

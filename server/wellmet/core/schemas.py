@@ -12,6 +12,9 @@ MAX_JSON_BYTES = 64 * 1024
 # Text from a user. PostgreSQL cannot store the NUL character.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
+# Annotates Text that is displayed on one line.
+SINGLE_LINE = AfterValidator(lambda text: " ".join(text.split()))
+
 # An instant from a user, bounded so that date arithmetic on it cannot overflow.
 Instant = Annotated[
     AwareDatetime,

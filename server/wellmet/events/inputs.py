@@ -9,10 +9,11 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, ConfigDict, Field, StrictInt, ValidationError
 
 from wellmet.core.error_handlers import convert_validation_errors
-from wellmet.core.schemas import ApiModel, Instant, Text
+from wellmet.core.schemas import SINGLE_LINE, ApiModel, Instant, Text
 from wellmet.events.models import Event, EventType, PairingFormat
 from wellmet.users.age import DEFAULT_TIME_ZONE, MAX_AGE, MIN_AGE
 from wellmet.users.models import Gender
+from wellmet.users.schemas import City
 
 MAX_CAPACITY = 5000
 MAX_PRICE_PENCE = 100_000
@@ -26,11 +27,8 @@ def _validate_time_zone(name: str) -> str:
     return name
 
 
-_SINGLE_LINE = AfterValidator(lambda text: " ".join(text.split()))
-
-Name = Annotated[Text, Field(min_length=1, max_length=80), _SINGLE_LINE]
-Address = Annotated[Text, Field(min_length=1, max_length=200), _SINGLE_LINE]
-CityName = Annotated[Text, Field(min_length=1, max_length=60), _SINGLE_LINE]
+Name = Annotated[Text, Field(min_length=1, max_length=80), SINGLE_LINE]
+Address = Annotated[Text, Field(min_length=1, max_length=200), SINGLE_LINE]
 Paragraphs = Annotated[Text, Field(max_length=2000)]
 TimeZoneName = Annotated[Text, AfterValidator(_validate_time_zone)]
 Age = Annotated[StrictInt, Field(ge=MIN_AGE, le=MAX_AGE)]
@@ -48,7 +46,7 @@ class EventInput(ApiModel):
     pairing_format: PairingFormat | None = None
     venue_name: Name
     venue_address: Address
-    city: CityName
+    city: City
     time_zone: TimeZoneName = DEFAULT_TIME_ZONE
     starts_at: Instant
     ends_at: Instant
@@ -76,7 +74,7 @@ class EventChanges(ApiModel):
     pairing_format: PairingFormat | None = None
     venue_name: Name | None = None
     venue_address: Address | None = None
-    city: CityName | None = None
+    city: City | None = None
     time_zone: TimeZoneName | None = None
     starts_at: Instant | None = None
     ends_at: Instant | None = None

@@ -12,6 +12,8 @@ from wellmet.events.sale_rules import SaleState, ViewerAction
 
 # A query parameter that is present but empty, as in "?type=", sets no filter.
 _EMPTY_AS_NONE = BeforeValidator(lambda value: value or None)
+# A query string decodes the "+" of "?ageGroup=50+" as a space.
+_SPACE_AS_PLUS = BeforeValidator(lambda value: value and value.replace(" ", "+"))
 
 
 class AgeGroup(StrEnum):
@@ -24,7 +26,7 @@ class AgeGroup(StrEnum):
 
 class EventListQuery(ApiModel):
     city: Annotated[Text, Field(max_length=100)] = ""
-    age_group: Annotated[AgeGroup | None, _EMPTY_AS_NONE] = None
+    age_group: Annotated[AgeGroup | None, _EMPTY_AS_NONE, _SPACE_AS_PLUS] = None
     type: Annotated[EventType | None, _EMPTY_AS_NONE] = None
     cursor: str | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE

@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
-from wellmet.core.schemas import ApiModel, Text
+from wellmet.core.schemas import SINGLE_LINE, ApiModel, Text
 from wellmet.users.models import Gender, Role
 
 
@@ -19,11 +19,11 @@ def normalize_email(address: str) -> str:
 
 
 Email = Annotated[Text, Field(max_length=254), AfterValidator(normalize_email)]
-City = Annotated[Text, Field(min_length=1, max_length=60)]
+City = Annotated[Text, Field(min_length=1, max_length=60), SINGLE_LINE]
 
 
 class ProfileUpdate(ApiModel):
-    first_name: Annotated[Text, Field(min_length=2, max_length=30)]
+    first_name: Annotated[Text, Field(min_length=2, max_length=30), SINGLE_LINE]
     birth_date: Annotated[date, Field(ge=date(1900, 1, 1))]
     gender: Gender
     interested_in: Annotated[set[Gender], Field(min_length=1)]
