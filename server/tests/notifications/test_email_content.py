@@ -31,7 +31,7 @@ def get_body(message, subtype):
         ("ticket_refunded", {"amount_pence": 0}, "Ticket cancelled"),
         ("charge_refunded", {}, "after your seat had been released"),
         ("charge_refunded", {"is_duplicate": True}, "Your ticket is safe"),
-        ("waitlist_offer", {}, "Book by 2:00 pm on Monday 1 February"),
+        ("waitlist_offer", {}, "Accept by 2:00 pm on Monday 1 February"),
         ("event_changed", {"has_venue_changed": True}, "has a new time and venue"),
         ("event_cancelled", {"refund_pence": 2200}, "£22 is on its way back"),
         ("picks_open", {}, "Picks close at 12:00 pm on Tuesday 2 February"),
@@ -67,6 +67,16 @@ async def test_times_are_in_the_zone_of_the_event(send_notification, factory):
     [message] = await send_notification("ticket_confirmed", event)
 
     assert "Thursday 1 July, 7:30 pm – 10:30 pm" in get_body(message, "plain")
+
+
+async def test_event_of_several_days_has_its_end_date(send_notification, factory):
+    event = await factory.create_event(
+        starts_at=datetime(2027, 7, 2, 17, tzinfo=UTC), ends_at=datetime(2027, 7, 4, 15, tzinfo=UTC)
+    )
+
+    [message] = await send_notification("ticket_confirmed", event)
+
+    assert "Friday 2 July, 6:00 pm – 4:00 pm on Sunday 4 July" in get_body(message, "plain")
 
 
 @pytest.mark.parametrize("kind", ["ticket_confirmed", "event_cancelled"])

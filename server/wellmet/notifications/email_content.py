@@ -1,9 +1,8 @@
 """The wording of each e-mail. None names another attendee or quotes a message."""
 
 from dataclasses import dataclass
-from datetime import datetime
 
-from wellmet.core.formatting import format_amount, format_date, format_time
+from wellmet.core.formatting import format_amount, format_date, format_time_and_date
 from wellmet.notifications.payloads import (
     ChargeRefundedPayload,
     EventCancelledPayload,
@@ -79,10 +78,6 @@ def build_email_content(payload: NotificationPayload) -> EmailContent:
     raise ValueError(f"kind={payload.kind} has no e-mail")
 
 
-def _format_deadline(deadline: datetime, time_zone: str) -> str:
-    return f"{format_time(deadline, time_zone)} on {format_date(deadline, time_zone)}"
-
-
 def _format_refund(pence: int, currency: str) -> str | None:
     return f"{format_amount(pence, currency)} is on its way back to you" if pence else None
 
@@ -126,16 +121,17 @@ def _describe_charge_refund(payload: ChargeRefundedPayload) -> EmailContent:
 
 
 def _describe_offer(payload: WaitlistOfferPayload) -> EmailContent:
+    deadline = format_time_and_date(payload.expires_at, payload.time_zone)
     return EmailContent(
-        subject=f"A seat has come up at {payload.event_title}",
-        heading="A seat has come up",
+        subject=f"A seat has come free at {payload.event_title}",
+        heading="A seat has come free",
         introduction=(
             "You were next on the waitlist. The event still shows as sold out, "
             "but we're holding this seat just for you."
         ),
-        highlight=f"Book by {_format_deadline(payload.expires_at, payload.time_zone)}",
+        highlight=f"Accept by {deadline}",
         closing="Can't make it? Turn it down in the app and it goes to the next person.",
-        link_label="Take the seat",
+        link_label="See your offer",
     )
 
 
@@ -164,6 +160,7 @@ def _describe_event_cancellation(payload: EventCancelledPayload) -> EmailContent
 
 
 def _describe_open_picks(payload: PicksOpenPayload) -> EmailContent:
+    deadline = format_time_and_date(payload.pick_deadline, payload.time_zone)
     return EmailContent(
         subject=f"Picks are open for {payload.event_title}",
         heading="Who would you see again?",
@@ -171,7 +168,7 @@ def _describe_open_picks(payload: PicksOpenPayload) -> EmailContent:
             f"Thanks for coming to {payload.event_title}. "
             "Open Matches in the Wellmet app to make your picks."
         ),
-        highlight=f"Picks close at {_format_deadline(payload.pick_deadline, payload.time_zone)}",
+        highlight=f"Picks close at {deadline}",
         closing="Someone only finds out that you picked them if they pick you too.",
     )
 

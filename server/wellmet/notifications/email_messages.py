@@ -3,7 +3,7 @@
 from datetime import datetime
 from email.message import EmailMessage
 
-from wellmet.core.formatting import format_date, format_time
+from wellmet.core.formatting import format_date, format_time_range
 from wellmet.core.settings import Settings
 from wellmet.core.templates import render_email
 from wellmet.events.models import Event
@@ -51,11 +51,10 @@ def build_email_message(
 
 
 def _format_event(settings: Settings, event: Event) -> dict[str, str]:
-    start_time = format_time(event.starts_at, event.time_zone)
     return {
         "title": event.title,
         "date": format_date(event.starts_at, event.time_zone),
-        "time_range": f"{start_time} – {format_time(event.ends_at, event.time_zone)}",
+        "time_range": format_time_range(event.starts_at, event.ends_at, event.time_zone),
         "venue_name": event.venue_name,
         "address": f"{event.venue_address}, {event.city}",
         "url": build_event_page_url(settings, event.id),

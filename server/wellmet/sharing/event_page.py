@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi.responses import HTMLResponse
 
 from wellmet.core.context import AppContext
-from wellmet.core.formatting import format_amount, format_date, format_time
+from wellmet.core.formatting import format_amount, format_date, format_time, format_time_range
 from wellmet.core.settings import Settings
 from wellmet.core.templates import render_page
 from wellmet.events.models import Event
@@ -51,7 +51,7 @@ async def render_event_page(context: AppContext, event_id: str) -> HTMLResponse:
         sale_state=get_sale_state(event, seats_left=seats_left, now=context.clock.get_time()),
         date=format_date(event.starts_at, event.time_zone),
         start_time=format_time(event.starts_at, event.time_zone),
-        end_time=format_time(event.ends_at, event.time_zone),
+        time_range=format_time_range(event.starts_at, event.ends_at, event.time_zone),
         age_band=_format_age_band(event),
         price=format_amount(event.price_pence, event.currency) if event.price_pence else "Free",
     )

@@ -46,7 +46,7 @@
 <h1>{{ event.title }}</h1>
 <dl>
   <dt>{{ date }}</dt>
-  <dd class="muted">{{ start_time }} – {{ end_time }}</dd>
+  <dd class="muted">{{ time_range }}</dd>
   <dt>{{ event.venue_name }}</dt>
   <dd class="muted">{{ event.venue_address }}, {{ event.city }}</dd>
 </dl>
