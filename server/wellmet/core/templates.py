@@ -1,8 +1,11 @@
 """Public pages and e-mails, rendered from wellmet/templates. HTML templates escape all values."""
 
 from datetime import datetime
+from email.headerregistry import HeaderRegistry
 from email.message import EmailMessage
+from email.policy import EmailPolicy
 from email.utils import make_msgid
+from functools import lru_cache
 from urllib.parse import urlsplit
 
 from fastapi.responses import HTMLResponse
@@ -13,6 +16,16 @@ from wellmet.core.settings import Settings
 PAGE_SECURITY_POLICY = (
     "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:; frame-ancestors 'none'"
 )
+
+
+class _CachingHeaderRegistry(HeaderRegistry):
+    """Parsing headers is most of the cost of building a message, and most headers repeat."""
+
+    __getitem__ = lru_cache(HeaderRegistry.__getitem__)
+    __call__ = lru_cache(HeaderRegistry.__call__)
+
+
+_EMAIL_POLICY = EmailPolicy(header_factory=_CachingHeaderRegistry())
 
 _environment = Environment(
     loader=PackageLoader("wellmet"),
@@ -60,7 +73,7 @@ def render_email(
     message_id is the local part of the Message-ID header, which is random by default.
     """
     domain = urlsplit(settings.public_url).hostname
-    message = EmailMessage()
+    message = EmailMessage(_EMAIL_POLICY)
     message["From"] = settings.mail_from
     message["To"] = recipient
     message["Reply-To"] = settings.support_email
