@@ -4,7 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import {Modal, Platform} from 'react-native';
+import {Linking, Modal, Platform} from 'react-native';
 import {WebView} from 'react-native-webview';
 
 import {createPaymentProvider} from '../../src/adapters/payment/createPaymentProvider';
@@ -80,6 +80,28 @@ test('loads a bank page that has the return URL in its query', async () => {
   expect(shouldLoad).toBe(true);
 });
 
+test("hands a banking app's link to the operating system", async () => {
+  Linking.openURL.mockResolvedValue();
+  await openSheet();
+
+  const shouldLoad = getWebViewProps().onShouldStartLoadWithRequest({
+    url: 'examplebank://approve',
+  });
+
+  expect(shouldLoad).toBe(false);
+  expect(Linking.openURL).toHaveBeenCalledWith('examplebank://approve');
+});
+
+test('loads the inline frame of a 3-D Secure challenge', async () => {
+  await openSheet();
+
+  const shouldLoad = getWebViewProps().onShouldStartLoadWithRequest({
+    url: 'about:srcdoc',
+  });
+
+  expect(shouldLoad).toBe(true);
+});
+
 test('resolves as cancelled when the user closes the sheet', async () => {
   const {onResult} = await openSheet();
 
@@ -113,6 +135,14 @@ test('resolves as dismissed when Checkout unmounts', async () => {
   await screen.rerenderAsync(<></>);
 
   expect(onResult).toHaveBeenCalledWith('dismissed');
+});
+
+test('forgets the intent when Checkout unmounts', async () => {
+  const {provider} = await openSheet();
+
+  await screen.rerenderAsync(<></>);
+
+  await expect(provider.confirm()).rejects.toThrow('before createIntent');
 });
 
 test('reloads the page after a load failure', async () => {

@@ -41,7 +41,10 @@ scene('processor outage', async ({app, page, capture}) => {
 
 scene('hold expired', async ({app, page, server, capture}) => {
   await openCheckout(app);
+  await app.getButton('Pay £22.00').waitFor();
+  await app.setVisibility('hidden');
   await server.advanceClock({minutes: 11});
+  await app.setVisibility('visible');
   await capture(page.getByText('We hold a seat for 10 minutes'));
 });
 

@@ -1,25 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useAdapters} from '../context/AdaptersContext';
 import {SECOND_MS} from '../utils/duration';
 import {useBooking, useReleaseSeatHold} from './useBookings';
-import {useHasPassed} from './useCountdown';
+import {getRemainingMs, useHasPassed} from './useCountdown';
 
-const PAYMENT_POLL_INTERVAL_MS = 1.5 * SECOND_MS;
-const IDLE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const CONFIRMATION_POLL_INTERVAL_MS = 2 * SECOND_MS;
+const PAYMENT_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function hasAttemptFailed(booking) {
   return ['declined', 'expired'].includes(booking?.paymentStatus);
 }
 
-/** A pending payment can still issue the ticket after the hold has ended. */
+/** The socket reports a ticket at once. Polling finds a decline, an expiry or a lost event. */
 function getPollInterval(booking, sheetState) {
+  // A pending payment can still issue the ticket after the hold has ended.
+  const isPaymentPending = booking.paymentStatus === 'pending';
   if (booking.status !== 'held') {
-    return booking.paymentStatus === 'pending' && IDLE_POLL_INTERVAL_MS;
+    return isPaymentPending && PAYMENT_POLL_INTERVAL_MS;
   }
-  return ['open', 'submitted'].includes(sheetState)
-    ? PAYMENT_POLL_INTERVAL_MS
-    : IDLE_POLL_INTERVAL_MS;
+  if (sheetState === 'submitted' && !hasAttemptFailed(booking)) {
+    return CONFIRMATION_POLL_INTERVAL_MS;
+  }
+  const isChangeDue =
+    sheetState === 'open' ||
+    isPaymentPending ||
+    getRemainingMs(booking.holdExpiresAt) === 0;
+  return isChangeDue && PAYMENT_POLL_INTERVAL_MS;
 }
 
 /**
@@ -27,6 +35,7 @@ function getPollInterval(booking, sheetState) {
  * booking is polled until the server reports the outcome.
  */
 export function useCheckout(bookingId) {
+  const navigation = useNavigation();
   const {paymentProvider} = useAdapters();
   // 'closed', 'open', or the result of paymentProvider.confirm().
   const [sheetState, setSheetState] = useState('closed');
@@ -45,6 +54,10 @@ export function useCheckout(bookingId) {
     if (hasAttemptFailed(booking)) {
       // The previous attempt's status would close the new sheet at once.
       await bookingQuery.refetch({throwOnError: true});
+    }
+    // The user left during the request. The sheet would open over their next checkout.
+    if (!navigation.isFocused()) {
+      return;
     }
     const confirmation = paymentProvider.confirm();
     setSheetState('open');
@@ -67,13 +80,6 @@ export function useCheckout(bookingId) {
       paymentProvider.dismiss();
     }
   }, [isAttemptLive, paymentProvider, sheetState]);
-
-  useEffect(
-    () => () => {
-      paymentProvider.dismiss();
-    },
-    [paymentProvider],
-  );
 
   return {
     bookingQuery,

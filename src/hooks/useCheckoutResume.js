@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {openRoute} from '../navigation/navigationRef';
 import {fetchBooking} from '../services/bookingsApi';
@@ -8,14 +9,18 @@ import {getBookingRouteName, isUpcomingBooking} from '../utils/bookingState';
 
 const OPEN_CHECKOUT_KEY = `${USER_KEY_PREFIX}openCheckoutBookingId`;
 
-/** The stored id outlives Checkout only when the app is terminated while that screen is open. */
+/**
+ * Stores `bookingId` until the user navigates away. An unmount does not count: Android also
+ * unmounts the app when it destroys the activity, as it may while a bank's app is in front.
+ */
 export function useOpenCheckoutRecord(bookingId) {
+  const navigation = useNavigation();
   useEffect(() => {
     AsyncStorage.setItem(OPEN_CHECKOUT_KEY, bookingId);
-    return () => {
-      AsyncStorage.removeItem(OPEN_CHECKOUT_KEY);
-    };
-  }, [bookingId]);
+    return navigation.addListener('beforeRemove', () =>
+      AsyncStorage.removeItem(OPEN_CHECKOUT_KEY),
+    );
+  }, [bookingId, navigation]);
 }
 
 async function resumeCheckout() {

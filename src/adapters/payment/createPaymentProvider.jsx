@@ -50,13 +50,18 @@ export function createPaymentProvider(PaymentSheet) {
     closeSheet('dismissed');
   }
 
+  function discardIntent() {
+    dismiss();
+    updateState({intent: null});
+  }
+
   function Sheet() {
     const {intent, resolveConfirmation} = useSyncExternalStore(
       subscribeToState,
       () => state,
     );
     // Otherwise the next Checkout screen would open with this intent's page.
-    useEffect(() => dismiss, []);
+    useEffect(() => discardIntent, []);
 
     if (intent === null) {
       return null;

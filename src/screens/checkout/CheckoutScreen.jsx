@@ -60,7 +60,8 @@ function Checkout({bookingId, navigation}) {
           </ScrollContent>
         )}
       </QueryState>
-      <paymentProvider.Sheet />
+      {/* A Checkout lower in the stack would present a second sheet. */}
+      {isFocused && <paymentProvider.Sheet />}
     </Screen>
   );
 }
