@@ -28,24 +28,29 @@ function isTransientError(error) {
   );
 }
 
+function invalidateRoster(queryClient, eventId) {
+  queryClient.invalidateQueries({queryKey: getRosterKey(eventId)});
+}
+
+/** Updates one entry, because refetching up to 5,000 of them after each scan is too slow. */
 async function saveRosterEntry(queryClient, eventId, entry) {
   const queryKey = getRosterKey(eventId);
   // A refresh that started earlier would restore the old entry.
   await queryClient.cancelQueries({queryKey});
-  queryClient.setQueryData(
-    queryKey,
-    roster =>
-      roster && {
-        ...roster,
-        items: roster.items.some(({code}) => code === entry.code)
-          ? roster.items.map(item => (item.code === entry.code ? entry : item))
-          : [...roster.items, entry],
-      },
-  );
+  if (!queryClient.getQueryData(queryKey)) {
+    invalidateRoster(queryClient, eventId);
+    return;
+  }
+  queryClient.setQueryData(queryKey, roster => ({
+    ...roster,
+    items: roster.items.some(({code}) => code === entry.code)
+      ? roster.items.map(item => (item.code === entry.code ? entry : item))
+      : [...roster.items, entry],
+  }));
 }
 
 function invalidateAttendance(queryClient) {
-  for (const root of ['roster', 'staffEvents', 'rotation']) {
+  for (const root of ['staffEvents', 'rotation']) {
     queryClient.invalidateQueries({queryKey: [root]});
   }
 }
@@ -79,13 +84,13 @@ export function checkInTicket({eventId, code}) {
       try {
         const entry = await submitLiveScan(scan);
         await saveRosterEntry(queryClient, eventId, entry);
+        invalidateAttendance(queryClient);
         return {outcome: 'checked_in', entry};
       } catch (error) {
         if (!isTransientError(error)) {
+          invalidateRoster(queryClient, eventId);
           return {outcome: error.code};
         }
-      } finally {
-        invalidateAttendance(queryClient);
       }
     }
 
@@ -136,6 +141,7 @@ export function sendQueuedScans() {
           return refusedCount;
         }
         dispatch(scanRefused({idempotencyKey, errorCode: error.code}));
+        invalidateRoster(queryClient, eventId);
         refusedCount += 1;
       }
     }

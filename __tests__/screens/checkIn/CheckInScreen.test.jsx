@@ -51,6 +51,18 @@ test('shows the attendee and the new count after a scan', async () => {
   expect(await screen.findByText('1 of 1 checked in')).toBeVisible();
 });
 
+test('an accepted scan does not refetch the roster', async () => {
+  mockAcceptedScan();
+  const qrScanner = await renderCheckIn();
+  await screen.findByText('0 of 1 checked in');
+  const initialRequestCount = fakeApi.getRequests(ROSTER_ROUTE).length;
+
+  await qrScanner.presentCode('K7M2QX9D');
+
+  await screen.findByText('1 of 1 checked in');
+  expect(fakeApi.getRequests(ROSTER_ROUTE)).toHaveLength(initialRequestCount);
+});
+
 test('shows the badge number at speed dating', async () => {
   mockAcceptedScan({...CHECKED_IN_ENTRY, badgeNumber: 14});
   const qrScanner = await renderCheckIn();

@@ -1,12 +1,12 @@
 import {Formik} from 'formik';
 import {StyleSheet} from 'react-native';
-import * as Yup from 'yup';
+import {object, string} from 'yup';
 import {BottomSheet, Button, FormField} from '../../components';
 import {fonts} from '../../theme';
 import {BOOKING_CODE_LENGTH, normalizeBookingCode} from '../../utils/roster';
 
-const codeSchema = Yup.object({
-  code: Yup.string()
+const codeSchema = object({
+  code: string()
     .transform(normalizeBookingCode)
     .required('Enter the code on their ticket')
     .length(

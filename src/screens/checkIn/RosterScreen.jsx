@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Card,
-  ConfirmDialog,
   EmptyState,
   ListSkeleton,
+  MutationDialog,
   PagedList,
   PatternHeader,
   ProgressBar,
@@ -111,7 +111,6 @@ export default function RosterScreen({route}) {
 
   function closeUndoDialog() {
     setUndoDialog({...undoDialog, isVisible: false});
-    undo.reset();
   }
 
   function renderEmptyState() {
@@ -172,18 +171,15 @@ export default function RosterScreen({route}) {
           />
         )}
       />
-      <ConfirmDialog
+      <MutationDialog
+        mutation={undo}
+        variables={undoDialog.entry}
         isVisible={undoDialog.isVisible}
         icon="arrow-undo"
         tone="accent"
         title={`Undo check-in for ${undoDialog.entry?.firstName}?`}
         message="Their ticket stays valid, but they can't pick or be picked unless you check them in again."
         confirmLabel="Undo check-in"
-        isLoading={undo.isPending}
-        error={undo.error && getErrorMessage(undo.error)}
-        onConfirm={() =>
-          undo.mutate(undoDialog.entry, {onSuccess: closeUndoDialog})
-        }
         onClose={closeUndoDialog}
       />
     </Screen>
