@@ -2,13 +2,19 @@ import ImageCropPicker from 'react-native-image-crop-picker';
 
 import {photoPicker} from '../../src/adapters/photoPicker';
 
-jest.mock('react-native-image-crop-picker', () => ({openPicker: jest.fn()}));
+jest.mock('react-native-image-crop-picker', () => ({
+  clean: jest.fn(),
+  cleanSingle: jest.fn(),
+  openPicker: jest.fn(),
+}));
 
 function rejectPicker(code) {
   ImageCropPicker.openPicker.mockRejectedValue(
     Object.assign(new Error(code), {code}),
   );
 }
+
+beforeEach(() => jest.clearAllMocks());
 
 test.each([
   ['profile', 1080, 1080],
@@ -51,4 +57,21 @@ test('rejects when the image is unreadable', async () => {
   await expect(photoPicker.pickPhoto('profile')).rejects.toThrow(
     'E_NO_IMAGE_DATA_FOUND',
   );
+});
+
+test('deletes the cropped copy of a picked photo', async () => {
+  ImageCropPicker.openPicker.mockResolvedValue({path: '/pictures/a.jpg'});
+  await photoPicker.pickPhoto('profile');
+
+  await photoPicker.deletePhotoCopies();
+
+  expect(ImageCropPicker.cleanSingle).toHaveBeenCalledWith(
+    'file:///pictures/a.jpg',
+  );
+});
+
+test('makes no call that requests a permission when no photo was picked', async () => {
+  await photoPicker.deletePhotoCopies();
+
+  expect(ImageCropPicker.clean).not.toHaveBeenCalled();
 });

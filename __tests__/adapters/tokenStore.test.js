@@ -35,3 +35,14 @@ test('stores the token where a background task can read it', async () => {
     storage: 'no-authentication',
   });
 });
+
+test('returns null after the keychain has failed to delete the token', async () => {
+  await tokenStore.setToken('token-1');
+  Keychain.resetGenericPassword.mockRejectedValueOnce(
+    new Error('Keystore is unavailable'),
+  );
+
+  await expect(tokenStore.clearToken()).rejects.toThrow();
+
+  expect(await tokenStore.getToken()).toBeNull();
+});

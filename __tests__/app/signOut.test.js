@@ -58,3 +58,11 @@ test('cancels the scheduled notifications', async () => {
 
   expect(adapters.notifier.cancelAllNotifications).toHaveBeenCalled();
 });
+
+test('deletes the copies of picked photos', async () => {
+  const {adapters, store} = createSignedInStore();
+
+  await store.dispatch(signOut());
+
+  expect(adapters.photoPicker.deletePhotoCopies).toHaveBeenCalled();
+});

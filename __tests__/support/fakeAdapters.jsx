@@ -33,6 +33,7 @@ export function createFakePhotoPicker({
       const file = {uri, type: 'image/jpeg', name: 'photo.jpg'};
       return {status: 'picked', uri, file};
     }),
+    deletePhotoCopies: jest.fn(async () => {}),
   };
 }
 

@@ -16,9 +16,9 @@ export async function getGenericPassword({service}) {
   return entries.get(service) ?? false;
 }
 
-export async function resetGenericPassword({service}) {
-  return entries.delete(service);
-}
+export const resetGenericPassword = jest.fn(async ({service}) =>
+  entries.delete(service),
+);
 
 export async function getAllGenericPasswordServices() {
   return [...entries.keys()];

@@ -36,4 +36,4 @@ async function pickPhoto(purpose) {
   return {status: 'picked', uri: URL.createObjectURL(file), file};
 }
 
-export const photoPicker = {pickPhoto};
+export const photoPicker = {pickPhoto, deletePhotoCopies: async () => {}};

@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import ImageCropPicker from 'react-native-image-crop-picker';
 
 import {PHOTO_SIZES} from '../config/photoSizes';
 import {colors} from '../theme';
 
+const CROPPED_URIS_KEY = 'wellmet.croppedPhotoUris';
 const STATUS_BY_ERROR_CODE = {
   E_PICKER_CANCELLED: 'cancelled',
   E_NO_LIBRARY_PERMISSION: 'denied',
@@ -11,6 +13,15 @@ const STATUS_BY_ERROR_CODE = {
 /** iOS returns a bare path and Android a file URI. */
 function convertToFileUri(path) {
   return path.startsWith('file://') ? path : `file://${path}`;
+}
+
+async function readCroppedUris() {
+  return JSON.parse(await AsyncStorage.getItem(CROPPED_URIS_KEY)) ?? [];
+}
+
+async function recordCroppedUri(uri) {
+  const uris = [...(await readCroppedUris()), uri];
+  await AsyncStorage.setItem(CROPPED_URIS_KEY, JSON.stringify(uris));
 }
 
 /**
@@ -33,6 +44,7 @@ async function pickPhoto(purpose) {
       cropperToolbarWidgetColor: colors.text,
     });
     const uri = convertToFileUri(image.path);
+    await recordCroppedUri(uri);
     const file = {uri, type: image.mime, name: 'photo.jpg'};
     return {status: 'picked', uri, file};
   } catch (error) {
@@ -44,4 +56,19 @@ async function pickPhoto(purpose) {
   }
 }
 
-export const photoPicker = {pickPhoto};
+/** Deletes the library's copies of every picked photo. */
+async function deletePhotoCopies() {
+  const uris = await readCroppedUris();
+  // Before Android 11 these calls request the storage permission, which picking has granted.
+  if (uris.length === 0) {
+    return;
+  }
+  // On Android clean() misses the cropped files. Each call rejects if its file is gone.
+  await Promise.allSettled([
+    ...uris.map(uri => ImageCropPicker.cleanSingle(uri)),
+    ImageCropPicker.clean(),
+  ]);
+  await AsyncStorage.removeItem(CROPPED_URIS_KEY);
+}
+
+export const photoPicker = {pickPhoto, deletePhotoCopies};

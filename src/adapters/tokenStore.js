@@ -29,6 +29,8 @@ async function setToken(token) {
 }
 
 async function clearToken() {
+  // The marker goes first, so that the session stays ended if the keychain call fails.
+  await AsyncStorage.removeItem(INSTALLATION_MARKER_KEY);
   await Keychain.resetGenericPassword({service: KEYCHAIN_SERVICE});
 }
 

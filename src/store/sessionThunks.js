@@ -39,6 +39,7 @@ export function endSession() {
     await Promise.all([
       adapters.tokenStore.clearToken(),
       adapters.notifier.cancelAllNotifications(),
+      adapters.photoPicker.deletePhotoCopies(),
       clearUserStorage(),
     ]);
   };
