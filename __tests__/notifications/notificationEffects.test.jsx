@@ -44,6 +44,8 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('displays a message for a chat other than the open one', async () => {
   const {notifier} = await renderEffects();
   await openScreen('Chat', {matchId: 'match-2'});
@@ -79,6 +81,21 @@ test('displays a message for a chat left open in the background', async () => {
   );
 
   expect(titles).toEqual(['New message from Tom']);
+});
+
+test('displays a message while Android has paused timers', async () => {
+  const {notifier} = await renderEffects();
+  const notification = buildMessageNotification();
+  fakeApi.mockRoute(SUMMARY_ROUTE, buildSummary({displayable: [notification]}));
+  const displayedNotification = new Promise(resolve =>
+    notifier.displayNotification.mockImplementation(resolve),
+  );
+  AppState.currentState = 'background';
+  jest.useFakeTimers();
+
+  await fakeSocket.emitServerEvent('notification', notification);
+
+  expect((await displayedNotification).title).toBe('New message from Tom');
 });
 
 test('displays no confirmation over the ticket that it confirms', async () => {

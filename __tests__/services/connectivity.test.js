@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {monitorConnectivity} from '../../src/services/connectivity';
-import {fakeApi} from '../support/fakeApi';
+import {fakeApi, NETWORK_FAILURE} from '../support/fakeApi';
 
 let stopMonitoring;
 
@@ -47,4 +47,27 @@ test('sends no probe in the background', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(fakeApi.getRequests('GET /health')).toEqual([]);
+});
+
+test('probes at once on returning to the foreground', async () => {
+  const [, notifyAppStateChange] = AppState.addEventListener.mock.lastCall;
+  onlineManager.setOnline(false);
+
+  notifyAppStateChange('active');
+
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+test('probes three times a minute during a long outage', async () => {
+  fakeApi.mockRoute('GET /health', NETWORK_FAILURE);
+  onlineManager.setOnline(false);
+  await jest.advanceTimersByTimeAsync(300_000);
+  const initialProbeCount = fakeApi.getRequests('GET /health').length;
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(fakeApi.getRequests('GET /health')).toHaveLength(
+    initialProbeCount + 3,
+  );
 });

@@ -5,6 +5,7 @@ import {useAdapters} from '../context/AdaptersContext';
 import {isShownByCurrentScreen} from '../navigation/notificationTargets';
 import {registerInstallation} from '../services/installation';
 import {updateLocalNotifications} from '../services/localNotifications';
+import {refreshLocalNotifications} from '../services/notificationHandlers';
 import {
   reportNotificationTap,
   subscribeToNotificationTaps,
@@ -93,6 +94,21 @@ function useLocalNotifications() {
   }, [notifier, permission, register, summary]);
 }
 
+/**
+ * Android keeps the socket open in the background but pauses timers, and React Query
+ * needs a timer to deliver a new summary to useLocalNotifications.
+ */
+function useBackgroundDisplay() {
+  const {notifier} = useAdapters();
+
+  useRealtimeEvent('notification', () => {
+    if (AppState.currentState === 'background') {
+      // After a failure, the next event or background fetch displays it.
+      refreshLocalNotifications(notifier).catch(() => {});
+    }
+  });
+}
+
 function useNotificationTaps() {
   const {notifier} = useAdapters();
   const openNotification = useOpenNotification();
@@ -115,5 +131,6 @@ export function useNotificationEffects() {
   useLiveInvalidation();
   useScheduleInvalidation();
   useLocalNotifications();
+  useBackgroundDisplay();
   useNotificationTaps();
 }

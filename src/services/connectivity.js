@@ -3,7 +3,9 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {httpClient} from './httpClient';
 
-const PROBE_INTERVAL_MS = 3000;
+const MIN_PROBE_DELAY_MS = 3000;
+const MAX_PROBE_DELAY_MS = 20_000;
+const PROBE_BACKOFF_FACTOR = 1.25;
 
 function probeServerIfOffline() {
   if (!onlineManager.isOnline() && focusManager.isFocused()) {
@@ -20,6 +22,44 @@ function handleNetworkChange({isConnected}) {
   }
 }
 
+function handleAppStateChange(appState) {
+  focusManager.setFocused(appState !== 'background');
+  probeServerIfOffline();
+}
+
+/**
+ * Probe with backoff while offline, because an outage sets every phone probing at once.
+ *
+ * @returns {() => void} a function that stops probing
+ */
+function startProbing() {
+  let probeTimer = null;
+
+  function scheduleProbe(delayMs) {
+    probeTimer = setTimeout(() => {
+      scheduleProbe(
+        Math.min(delayMs * PROBE_BACKOFF_FACTOR, MAX_PROBE_DELAY_MS),
+      );
+      probeServerIfOffline();
+    }, delayMs);
+  }
+
+  function handleOnlineChange(isOnline) {
+    clearTimeout(probeTimer);
+    if (!isOnline) {
+      scheduleProbe(MIN_PROBE_DELAY_MS);
+    }
+  }
+
+  // A background fetch may have failed before the app was mounted.
+  handleOnlineChange(onlineManager.isOnline());
+  const unsubscribeFromOnline = onlineManager.subscribe(handleOnlineChange);
+  return () => {
+    unsubscribeFromOnline();
+    clearTimeout(probeTimer);
+  };
+}
+
 /**
  * Keep React Query's onlineManager and focusManager current. "Online" means that
  * our server responds, so a working network with an unreachable server is offline.
@@ -30,14 +70,17 @@ export function monitorConnectivity() {
   // NetInfo's own probe would contact a third party.
   NetInfo.configure({reachabilityShouldRun: () => false});
   const unsubscribeFromNetwork = NetInfo.addEventListener(handleNetworkChange);
-  const appStateSubscription = AppState.addEventListener('change', appState =>
-    focusManager.setFocused(appState !== 'background'),
+  // iOS mounts the app in the background for a background fetch.
+  handleAppStateChange(AppState.currentState);
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    handleAppStateChange,
   );
-  const probeTimer = setInterval(probeServerIfOffline, PROBE_INTERVAL_MS);
+  const stopProbing = startProbing();
 
   return () => {
     unsubscribeFromNetwork();
     appStateSubscription.remove();
-    clearInterval(probeTimer);
+    stopProbing();
   };
 }

@@ -4,6 +4,15 @@ import {updateLocalNotifications} from './localNotifications';
 import {fetchNotificationSummary} from './notificationsApi';
 import {reportNotificationTap} from './notificationTaps';
 
+/** Fetches and displays notifications without React, for an app in the background. */
+export async function refreshLocalNotifications(notifier) {
+  const token = getSessionToken();
+  const summary = await fetchNotificationSummary();
+  if (getSessionToken() === token) {
+    await updateLocalNotifications({notifier, summary});
+  }
+}
+
 async function pollNotifications({notifier, tokenStore}) {
   const token = await tokenStore.getToken();
   // Android runs the task in the foreground too, where the socket does this work.
@@ -13,10 +22,7 @@ async function pollNotifications({notifier, tokenStore}) {
   setSessionToken(token);
 
   try {
-    const summary = await fetchNotificationSummary();
-    if (getSessionToken() === token) {
-      await updateLocalNotifications({notifier, summary});
-    }
+    await refreshLocalNotifications(notifier);
   } catch (error) {
     if (error.code !== 'unauthenticated') {
       throw error;

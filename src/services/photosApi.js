@@ -9,7 +9,6 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 export async function uploadPhoto({file, purpose}) {
   const formData = new FormData();
   formData.append('file', file);
-  // postForm avoids axios's default URL-encoded content type, which Android rejects for form data.
   const response = await httpClient.postForm('/photos', formData, {
     params: {purpose},
     timeout: UPLOAD_TIMEOUT_MS,
