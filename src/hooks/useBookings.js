@@ -52,7 +52,7 @@ export function useBookings() {
 }
 
 /** `getPollInterval(booking)` returns the refetch interval in milliseconds, or false. */
-export function useBooking(bookingId, getPollInterval) {
+export function useBooking(bookingId, getPollInterval = () => false) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getBookingKey(bookingId),

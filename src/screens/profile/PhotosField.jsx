@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FieldFrame} from '../../components';
-import PhotoUploadRecovery from '../../components/PhotoUploadRecovery';
+import {FieldFrame, PhotoUploadRecovery} from '../../components';
 import {usePhotoUpload} from '../../hooks/usePhotoUpload';
 import {spacing} from '../../theme';
 import PhotoActionsSheet from './PhotoActionsSheet';

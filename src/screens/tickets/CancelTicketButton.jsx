@@ -2,13 +2,12 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
-  ConfirmDialog,
   MessageDialog,
+  MutationDialog,
   PressableScale,
 } from '../../components';
 import {useCancelBooking} from '../../hooks/useBookings';
 import {useHasPassed} from '../../hooks/useCountdown';
-import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {sizes} from '../../theme';
 import {formatDateTime} from '../../utils/dateTime';
 import {formatExactAmount} from '../../utils/price';
@@ -27,7 +26,6 @@ function describeConsequence({amountPence, currency}) {
 export default function CancelTicketButton({booking}) {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const cancelMutation = useCancelBooking(booking.id);
-  const errorMessage = useMutationErrorMessage(cancelMutation.error);
   const isClosed =
     useHasPassed(booking.cancellableUntil) ||
     cancelMutation.error?.code === 'cancellation_closed';
@@ -35,10 +33,11 @@ export default function CancelTicketButton({booking}) {
     booking.cancellableUntil,
     booking.event.timeZone,
   );
-  const deadlineCaption =
+  const openCaption =
     booking.amountPence === 0
       ? `Until ${deadline}`
       : `Full refund until ${deadline}`;
+  const caption = isClosed ? `Cancellations closed ${deadline}` : openCaption;
 
   function closeDialog() {
     setIsDialogVisible(false);
@@ -48,16 +47,18 @@ export default function CancelTicketButton({booking}) {
     <>
       <PressableScale
         label="Cancel ticket"
+        accessibilityHint={caption}
         onPress={() => setIsDialogVisible(true)}
         style={styles.button}>
         <AppText variant="bodyStrong" color="onPrimary" align="center">
           Cancel ticket
         </AppText>
         <AppText variant="caption" color="onPrimaryMuted" align="center">
-          {isClosed ? `Cancellations closed ${deadline}` : deadlineCaption}
+          {caption}
         </AppText>
       </PressableScale>
-      <ConfirmDialog
+      <MutationDialog
+        mutation={cancelMutation}
         isVisible={isDialogVisible && !isClosed}
         isDestructive
         icon="ticket-outline"
@@ -65,9 +66,6 @@ export default function CancelTicketButton({booking}) {
         message={describeConsequence(booking)}
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep my ticket"
-        isLoading={cancelMutation.isPending}
-        error={errorMessage}
-        onConfirm={() => cancelMutation.mutate()}
         onClose={closeDialog}
       />
       <MessageDialog

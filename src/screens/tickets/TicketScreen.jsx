@@ -9,42 +9,24 @@ import {
   ScrollContent,
 } from '../../components';
 import {useBooking} from '../../hooks/useBookings';
-import {getRemainingMs} from '../../hooks/useCountdown';
 import {useNotificationPermissionRequest} from '../../hooks/useNotificationPermission';
 import {spacing} from '../../theme';
-import {getBookingRouteName, getBookingState} from '../../utils/bookingState';
-import {HOUR_MS, SECOND_MS} from '../../utils/duration';
+import {getBookingRouteName} from '../../utils/bookingState';
 import ShareEventButton from '../events/ShareEventButton';
 import TicketActions from './TicketActions';
 import TicketCard from './TicketCard';
 import TicketSkeleton from './TicketSkeleton';
 
-const POLL_INTERVAL_MS = 4 * SECOND_MS;
-const CHECK_IN_POLL_WINDOW_MS = 2 * HOUR_MS;
-
-/** Polls only while a refund or a check-in may arrive with the ticket on screen. */
-function getPollInterval(booking) {
-  const state = getBookingState(booking);
-  const {startsAt, endsAt} = booking.event;
-  const isCheckInDue =
-    state === 'paid' &&
-    getRemainingMs(startsAt) < CHECK_IN_POLL_WINDOW_MS &&
-    getRemainingMs(endsAt) > 0;
-  return (isCheckInDue || state === 'refund_pending') && POLL_INTERVAL_MS;
-}
-
 export default function TicketScreen({route, navigation}) {
   const {bookingId, isNew = false} = route.params;
   const isFocused = useIsFocused();
-  const bookingQuery = useBooking(
-    bookingId,
-    booking => isFocused && getPollInterval(booking),
-  );
+  const bookingQuery = useBooking(bookingId);
   const booking = bookingQuery.data;
   const isUnpaid =
     Boolean(booking) && getBookingRouteName(booking) === 'Checkout';
   // A saved hold may have been paid since, so only a fresh response redirects.
-  const shouldOpenCheckout = isUnpaid && bookingQuery.isFetchedAfterMount;
+  const shouldOpenCheckout =
+    isUnpaid && isFocused && bookingQuery.isFetchedAfterMount;
   useNotificationPermissionRequest(booking?.status === 'paid');
 
   useEffect(() => {

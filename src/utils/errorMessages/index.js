@@ -4,7 +4,6 @@ import {checkInMessages} from './checkInMessages';
 import {commonMessages} from './commonMessages';
 import {hostMessages} from './hostMessages';
 import {matchingMessages} from './matchingMessages';
-import {notificationMessages} from './notificationMessages';
 import {rotationMessages} from './rotationMessages';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
@@ -16,7 +15,6 @@ const MESSAGES = {
   ...checkInMessages,
   ...hostMessages,
   ...matchingMessages,
-  ...notificationMessages,
   ...rotationMessages,
   ...commonMessages,
 };

@@ -1,13 +1,14 @@
-import {useQueries} from '@tanstack/react-query';
+import {useQueries, useQueryClient} from '@tanstack/react-query';
 import {getServerTime} from '../services/serverClock';
 import {isUpcomingBooking} from '../utils/bookingState';
 import {getListItems} from '../utils/pagination';
 import {useBookings} from './useBookings';
 import {getEventQueryOptions} from './useEvents';
+import {useRealtimeEvent} from './useRealtime';
 import {useWaitlistEntries} from './useWaitlist';
 
 /** Keeps every ticket, and the details of upcoming booked events, saved without being opened. */
-export function useOfflineTickets() {
+function useSavedTickets() {
   const bookings = getListItems(useBookings().data).filter(booking =>
     isUpcomingBooking(booking, getServerTime()),
   );
@@ -21,4 +22,25 @@ export function useOfflineTickets() {
       notifyOnChangeProps: [],
     })),
   });
+}
+
+/** Other changes to a ticket come with a notification, which refreshes it. */
+function useLiveCheckIns() {
+  const queryClient = useQueryClient();
+
+  useRealtimeEvent('check_in', () =>
+    queryClient.invalidateQueries({queryKey: ['bookings']}),
+  );
+  // Events are lost while the socket is down. A launch or a reconnection is already fetching.
+  useRealtimeEvent('connect', () =>
+    queryClient.invalidateQueries(
+      {queryKey: ['bookings']},
+      {cancelRefetch: false},
+    ),
+  );
+}
+
+export function useTicketSync() {
+  useSavedTickets();
+  useLiveCheckIns();
 }
