@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import any_, delete, func, select
 
 from wellmet.core.context import AppContext
 from wellmet.core.jobs import Job
@@ -25,18 +25,19 @@ async def _purge_rows(
     context: AppContext, model: type[Notification | OutgoingEmail], *, retention: timedelta
 ) -> None:
     """Delete in batches, because the rows of one release notice all expire together."""
-    old_rows = (
+    old_ids = (
         select(model.id)
         .where(model.created_at <= context.clock.get_time() - retention)
         .limit(PURGE_BATCH_SIZE)
         .with_for_update(skip_locked=True)
-        .cte()
     )
+    # An array, because for a join the planner prefers to scan the whole table.
+    statement = delete(model).where(model.id == any_(func.array(old_ids.scalar_subquery())))
     deleted_count = PURGE_BATCH_SIZE
     while deleted_count == PURGE_BATCH_SIZE:
         async with context.database.begin_transaction() as session:
             connection = await session.connection()
-            result = await connection.execute(delete(model).where(model.id == old_rows.c.id))
+            result = await connection.execute(statement)
             deleted_count = result.rowcount
 
 

@@ -43,23 +43,21 @@ def _sum_amounts(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
 
 
 def _sum_refunds(status: RefundStatus) -> ColumnElement[int]:
-    return _sum_amounts(Payment.outcome == ChargeOutcome.REFUND, Refund.status == status)
+    # A subquery, because for a join the planner prefers to scan the refunds of all events.
+    refund_status = select(Refund.status).where(Refund.payment_id == Payment.id).scalar_subquery()
+    return _sum_amounts(Payment.outcome == ChargeOutcome.REFUND, refund_status == status)
 
 
-_SELECT_TOTALS = (
-    select(
-        _sum_amounts(Payment.outcome.is_not(None)),
-        _sum_amounts(Payment.outcome == ChargeOutcome.TICKET),
-        func.count().filter(Payment.outcome == ChargeOutcome.TICKET),
-        _sum_refunds(RefundStatus.SUCCEEDED),
-        _sum_refunds(RefundStatus.PENDING),
-        _sum_refunds(RefundStatus.FAILED),
-        _sum_amounts(Payment.outcome == ChargeOutcome.FORFEITED),
-        _sum_amounts(Payment.outcome == ChargeOutcome.DISPUTED),
-    )
-    .outerjoin_from(Payment, Refund)
-    .where(Payment.event_id == bindparam("event_id"))
-)
+_SELECT_TOTALS = select(
+    _sum_amounts(Payment.outcome.is_not(None)),
+    _sum_amounts(Payment.outcome == ChargeOutcome.TICKET),
+    func.count().filter(Payment.outcome == ChargeOutcome.TICKET),
+    _sum_refunds(RefundStatus.SUCCEEDED),
+    _sum_refunds(RefundStatus.PENDING),
+    _sum_refunds(RefundStatus.FAILED),
+    _sum_amounts(Payment.outcome == ChargeOutcome.FORFEITED),
+    _sum_amounts(Payment.outcome == ChargeOutcome.DISPUTED),
+).where(Payment.event_id == bindparam("event_id"))
 
 
 async def sum_event_payments(session: AsyncSession, *, event_id: UUID) -> PaymentTotals:
