@@ -5,6 +5,8 @@ import pytest
 
 from tests.support.matching import close_round, list_matches, set_opt_out, submit_picks
 from tests.support.notifications import list_notifications
+from tests.support.payments import list_rows
+from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import EventStatus
 from wellmet.matching.jobs import close_due_rounds
 
@@ -199,3 +201,12 @@ async def test_closed_round_counts_each_matched_attendee_once(
     body = (await close_round(staff_client, event)).json()
 
     assert (body["matchCount"], body["matchedAttendeeCount"]) == (2, 3)
+
+
+async def test_closing_deletes_the_events_waitlist(staff_client, factory, database):
+    event = await factory.create_ended_event()
+    await factory.create_waitlist_entry(event=event)
+
+    await close_round(staff_client, event)
+
+    assert await list_rows(database, WaitlistEntry) == []

@@ -4,10 +4,14 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import delete, or_, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.cancellation import end_bookings, end_ticket, is_cancellation_open
+from wellmet.bookings.cancellation import (
+    end_bookings_across_events,
+    is_cancellation_open,
+    notify_refunded_holders,
+)
 from wellmet.bookings.models import (
     TICKET_STATUSES,
     Booking,
@@ -17,7 +21,8 @@ from wellmet.bookings.models import (
 )
 from wellmet.bookings.service import lock_holds
 from wellmet.events.models import Event
-from wellmet.payments.attempts import forfeit_ticket_charge
+from wellmet.events.service import lock_events
+from wellmet.payments.attempts import forfeit_ticket_charges
 
 
 class FutureTicket(NamedTuple):
@@ -50,29 +55,37 @@ async def lock_user_events(session: AsyncSession, *, user_id: UUID) -> None:
         select(Booking.event_id).where(Booking.user_id == user_id, Booking.is_active),
         select(WaitlistEntry.event_id).where(WaitlistEntry.user_id == user_id),
     )
-    await session.execute(
-        select(Event.id)
-        .where(Event.id.in_(event_ids))
-        .order_by(Event.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_events(session, Event.id.in_(event_ids))
     # A confirmation locks a hold and then refers to its user, so holds also precede the user.
     await lock_holds(session, Booking.user_id == user_id)
 
 
-async def _end_holds_and_waitlist_entries(
-    session: AsyncSession, *, user_id: UUID, reason: CancellationReason, now: datetime
-) -> None:
+async def _lock_future_tickets(
+    session: AsyncSession, *, user_id: UUID, now: datetime
+) -> list[FutureTicket]:
     # Covers a booking made after the caller locked the events and before it locked the user.
     await lock_user_events(session, user_id=user_id)
+    return await list_future_tickets(session, user_id=user_id, now=now)
+
+
+async def _withdraw_user(
+    session: AsyncSession,
+    tickets: list[FutureTicket],
+    *,
+    user_id: UUID,
+    reason: CancellationReason,
+    now: datetime,
+) -> None:
+    """End tickets, and all of the user's holds, offers and waitlist entries."""
     await session.execute(delete(WaitlistEntry).where(WaitlistEntry.user_id == user_id))
-    events = await session.scalars(
-        select(Event)
-        .join(Booking)
-        .where(Booking.user_id == user_id, Booking.status == BookingStatus.HELD)
+    ticket_ids = [ticket.booking.id for ticket in tickets]
+    await end_bookings_across_events(
+        session,
+        Booking.user_id == user_id,
+        or_(Booking.status == BookingStatus.HELD, Booking.id.in_(ticket_ids)),
+        reason=reason,
+        now=now,
     )
-    for event in events:
-        await end_bookings(session, event, Booking.user_id == user_id, reason=reason, now=now)
 
 
 async def end_suspended_user_bookings(
@@ -80,20 +93,21 @@ async def end_suspended_user_bookings(
 ) -> None:
     """Refund every future ticket, and end the user's holds, offers and waitlist entries."""
     reason = CancellationReason.ACCOUNT_SUSPENDED
-    await _end_holds_and_waitlist_entries(session, user_id=user_id, reason=reason, now=now)
-    for booking, event, _ in await list_future_tickets(session, user_id=user_id, now=now):
-        await end_ticket(session, event, booking, reason=reason, now=now)
+    tickets = await _lock_future_tickets(session, user_id=user_id, now=now)
+    await _withdraw_user(session, tickets, user_id=user_id, reason=reason, now=now)
+    await notify_refunded_holders(
+        session, [(ticket.event, ticket.booking) for ticket in tickets], now=now
+    )
 
 
 async def erase_user_bookings(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
     """Free every seat of a deleted user, and keep their bookings without personal data."""
     reason = CancellationReason.ACCOUNT_DELETED
-    await _end_holds_and_waitlist_entries(session, user_id=user_id, reason=reason, now=now)
-    tickets = await list_future_tickets(session, user_id=user_id, now=now)
-    for booking, event, is_refundable in tickets:
-        if not is_refundable:
-            await forfeit_ticket_charge(session, booking_id=booking.id)
-        await end_bookings(session, event, Booking.id == booking.id, reason=reason, now=now)
+    tickets = await _lock_future_tickets(session, user_id=user_id, now=now)
+    await forfeit_ticket_charges(
+        session, booking_ids=[ticket.booking.id for ticket in tickets if not ticket.is_refundable]
+    )
+    await _withdraw_user(session, tickets, user_id=user_id, reason=reason, now=now)
     await session.execute(
         update(Booking)
         .where(Booking.user_id == user_id)

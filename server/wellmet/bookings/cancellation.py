@@ -1,10 +1,10 @@
-"""Ending holds, offers and tickets. Every seat that is freed is freed by end_bookings."""
+"""Ending holds, offers and tickets. Every seat that is freed is freed by _cancel_bookings."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.errors import CancellationClosedError, NotRefundableError
@@ -16,7 +16,7 @@ from wellmet.bookings.models import (
     CancellationReason,
     WaitlistEntry,
 )
-from wellmet.bookings.offers import offer_free_seats
+from wellmet.bookings.offers import delete_waitlist, offer_free_seats
 from wellmet.bookings.service import lock_booking
 from wellmet.events.models import Event
 from wellmet.notifications.payloads import TicketRefundedPayload
@@ -28,6 +28,26 @@ from wellmet.payments.refunds import refund_ticket_charges
 
 def is_cancellation_open(event: Event, *, now: datetime) -> bool:
     return now <= event.starts_at - CANCELLATION_CUTOFF
+
+
+async def _cancel_bookings(
+    session: AsyncSession,
+    *conditions: ColumnElement[bool],
+    reason: CancellationReason,
+    now: datetime,
+) -> Sequence[Booking]:
+    result = await session.scalars(
+        update(Booking)
+        .where(Booking.is_active, *conditions)
+        .values(status=BookingStatus.CANCELLED, cancelled_at=now, cancellation_reason=reason)
+        .returning(Booking),
+        execution_options={"synchronize_session": False, "populate_existing": True},
+    )
+    bookings = result.all()
+    if booking_ids := [booking.id for booking in bookings]:
+        await end_payment_attempts(session, booking_ids=booking_ids, now=now)
+        await refund_ticket_charges(session, booking_ids=booking_ids, now=now)
+    return bookings
 
 
 async def end_bookings(
@@ -42,20 +62,48 @@ async def end_bookings(
     This queues their refunds and checkout expiries and offers their seats to the waitlist, with the
     same number of statements for any number of bookings.
     """
-    result = await session.scalars(
-        update(Booking)
-        .where(Booking.event_id == event.id, Booking.is_active, *conditions)
-        .values(status=BookingStatus.CANCELLED, cancelled_at=now, cancellation_reason=reason)
-        .returning(Booking),
-        execution_options={"synchronize_session": False, "populate_existing": True},
+    bookings = await _cancel_bookings(
+        session, Booking.event_id == event.id, *conditions, reason=reason, now=now
     )
-    bookings = result.all()
     if bookings:
-        booking_ids = [booking.id for booking in bookings]
-        await end_payment_attempts(session, booking_ids=booking_ids, now=now)
-        await refund_ticket_charges(session, booking_ids=booking_ids, now=now)
         await offer_free_seats(session, event, now=now)
     return bookings
+
+
+async def end_bookings_across_events(
+    session: AsyncSession,
+    *conditions: ColumnElement[bool],
+    reason: CancellationReason,
+    now: datetime,
+) -> None:
+    """Do what end_bookings does, for bookings whose events the caller has all locked."""
+    bookings = await _cancel_bookings(session, *conditions, reason=reason, now=now)
+    events_with_waitlists = await session.scalars(
+        select(Event).where(
+            Event.id.in_([booking.event_id for booking in bookings]),
+            exists().where(WaitlistEntry.event_id == Event.id),
+        )
+    )
+    for event in events_with_waitlists:
+        await offer_free_seats(session, event, now=now)
+
+
+async def notify_refunded_holders(
+    session: AsyncSession, tickets: Iterable[tuple[Event, Booking]], *, now: datetime
+) -> None:
+    notifications = [
+        (
+            booking.user_id,
+            TicketRefundedPayload.from_event(
+                event,
+                booking_id=booking.id,
+                amount_pence=booking.amount_pence,
+                currency=event.currency,
+            ),
+        )
+        for event, booking in tickets
+    ]
+    await record_notifications(session, notifications, now=now)
 
 
 async def end_expired_holds(session: AsyncSession, event: Event, *, now: datetime) -> None:
@@ -79,10 +127,7 @@ async def end_ticket(
 ) -> None:
     """Cancel a ticket with a full refund, and tell its holder."""
     await end_bookings(session, event, Booking.id == booking.id, reason=reason, now=now)
-    payload = TicketRefundedPayload.from_event(
-        event, booking_id=booking.id, amount_pence=booking.amount_pence, currency=event.currency
-    )
-    await record_notifications(session, [(booking.user_id, payload)], now=now)
+    await notify_refunded_holders(session, [(event, booking)], now=now)
 
 
 async def cancel_own_booking(
@@ -124,11 +169,7 @@ async def cancel_event_bookings(
 ) -> list[UUID]:
     """End the locked event's waitlist and bookings, and return the ids of their users."""
     # The waitlist goes first, so that the freed seats are offered to nobody.
-    waiting_user_ids = await session.scalars(
-        delete(WaitlistEntry)
-        .where(WaitlistEntry.event_id == event.id)
-        .returning(WaitlistEntry.user_id)
-    )
+    waiting_user_ids = await delete_waitlist(session, event_id=event.id)
     bookings = await end_bookings(
         session, event, reason=CancellationReason.EVENT_CANCELLED, now=now
     )

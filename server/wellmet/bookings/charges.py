@@ -20,7 +20,7 @@ from wellmet.bookings.service import (
     find_active_booking,
     is_expired_hold,
     issue_ticket,
-    update_refunded_status,
+    update_refunded_statuses,
 )
 from wellmet.events.models import Event
 from wellmet.events.sale_rules import count_seats_left
@@ -75,7 +75,7 @@ async def _refund_surplus_charge(
 ) -> None:
     event, booking, payment = locked
     await queue_refunds(session, payment_ids=[payment.id], now=now)
-    await update_refunded_status(session, booking)
+    await update_refunded_statuses(session, [booking.id])
     payload = ChargeRefundedPayload.from_event(
         event,
         booking_id=booking.id,
@@ -130,4 +130,4 @@ async def apply_charge_update(
             if has_ticket and booking.status is BookingStatus.PAID:
                 reason = CancellationReason.DISPUTED
                 await end_bookings(session, event, Booking.id == booking.id, reason=reason, now=now)
-    await update_refunded_status(session, booking)
+    await update_refunded_statuses(session, [booking.id])

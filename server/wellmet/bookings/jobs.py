@@ -21,6 +21,7 @@ _SELECT_USERS_WAITING_FOR_FREE_SEATS = (
     .join_from(Event, WaitlistEntry)
     .join(User, User.id == WaitlistEntry.user_id)
     .where(
+        WaitlistEntry.was_skipped,
         Event.status == EventStatus.PUBLISHED,
         Event.starts_at > bindparam("now"),
         has_seat_for(Event.__table__, User.gender),
@@ -57,7 +58,10 @@ async def purge_ended_waitlists(context: AppContext) -> None:
     async with context.database.begin_transaction() as session:
         await session.execute(
             delete(WaitlistEntry).where(
-                WaitlistEntry.event_id == Event.id, Event.ends_at <= context.clock.get_time()
+                WaitlistEntry.event_id == Event.id,
+                # Completing or cancelling an event deletes its waitlist.
+                Event.status == EventStatus.PUBLISHED,
+                Event.ends_at <= context.clock.get_time(),
             )
         )
 

@@ -102,12 +102,18 @@ class Booking(Base):
 
 class WaitlistEntry(Base):
     __tablename__ = "waitlist_entries"
-    __table_args__ = (UniqueConstraint("user_id", "event_id"), Index(None, "event_id", "sequence"))
+    __table_args__ = (
+        UniqueConstraint("user_id", "event_id"),
+        Index(None, "event_id", "sequence"),
+        Index("ix_waitlist_entries_skipped", "event_id", postgresql_where=text("was_skipped")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The queue order. Unlike created_at, it has no ties.
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    # A seat was free, but the user could not buy then. A job checks only these entries again.
+    was_skipped: Mapped[bool] = mapped_column(server_default=false())
     rotation_side: Mapped[RotationSide | None]
     created_at: Mapped[datetime]

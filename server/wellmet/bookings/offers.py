@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.allocation import SeatApplicant, allocate_seats
+from wellmet.bookings.allocation import SeatApplicant, allocate_seats, has_seat_for
 from wellmet.bookings.eligibility import is_eligible
 from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import Event
@@ -50,14 +50,42 @@ async def delete_waitlist_entries(
     )
 
 
+async def delete_waitlist(session: AsyncSession, *, event_id: UUID) -> Sequence[UUID]:
+    """Delete all of the event's entries, and return the ids of their users."""
+    user_ids = await session.scalars(
+        delete(WaitlistEntry)
+        .where(WaitlistEntry.event_id == event_id)
+        .returning(WaitlistEntry.user_id)
+    )
+    return user_ids.all()
+
+
 async def offer_free_seats(session: AsyncSession, event: Event, *, now: datetime) -> None:
     """Turn the first waitlist entries that can take the event's free seats into offers."""
     await session.flush()
     await session.refresh(event)
-    recipients = await _select_offer_recipients(session, event, now=now)
-    if not recipients:
-        return
+    if recipients := await _select_offer_recipients(session, event, now=now):
+        await _create_offers(session, event, recipients, now=now)
+    await _mark_skipped_entries(session, event_id=event.id)
 
+
+async def _mark_skipped_entries(session: AsyncSession, *, event_id: UUID) -> None:
+    await session.execute(
+        update(WaitlistEntry)
+        .where(
+            Event.id == event_id,
+            WaitlistEntry.event_id == Event.id,
+            WaitlistEntry.user_id == User.id,
+            has_seat_for(Event.__table__, User.gender),
+        )
+        .values(was_skipped=True),
+        execution_options={"synchronize_session": False},
+    )
+
+
+async def _create_offers(
+    session: AsyncSession, event: Event, recipients: Sequence[SeatApplicant], *, now: datetime
+) -> None:
     connection = await session.connection()
     offers = await allocate_seats(connection, event, recipients, is_offer=True, now=now)
     await session.refresh(event)

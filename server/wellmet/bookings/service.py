@@ -4,11 +4,12 @@ Locks are taken in the order event, booking, payment, refund. Opening a checkout
 live hold change no seat, so they start at the booking and buyers do not queue for the event.
 """
 
+from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.adapters.payment_gateway import PaidCheckout
@@ -119,14 +120,17 @@ async def issue_ticket(
     await record_notifications(session, [(booking.user_id, payload)], now=now)
 
 
-async def update_refunded_status(session: AsyncSession, booking: Booking) -> None:
-    """Make an ended booking refunded if all of its charges are, and cancelled otherwise."""
-    if booking.is_active:
-        return
-    refund_statuses = await session.scalars(
-        select(Refund.status)
+async def update_refunded_statuses(session: AsyncSession, booking_ids: Collection[UUID]) -> None:
+    """Make each ended booking refunded if all of its charges are, and cancelled otherwise."""
+    is_refunded = (
+        select(func.bool_and(Refund.status.is_not_distinct_from(RefundStatus.SUCCEEDED)))
         .outerjoin_from(Payment, Refund)
-        .where(Payment.booking_id == booking.id, Payment.outcome.is_not(None))
+        .where(Payment.booking_id == Booking.id, Payment.outcome.is_not(None))
+        .scalar_subquery()
     )
-    is_refunded = set(refund_statuses) == {RefundStatus.SUCCEEDED}
-    booking.status = BookingStatus.REFUNDED if is_refunded else BookingStatus.CANCELLED
+    await session.execute(
+        update(Booking)
+        .where(Booking.id.in_(booking_ids), ~Booking.is_active)
+        .values(status=case((is_refunded, BookingStatus.REFUNDED), else_=BookingStatus.CANCELLED)),
+        execution_options={"synchronize_session": False},
+    )

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.core.errors import NotFoundError
@@ -35,6 +35,13 @@ async def lock_event(session: AsyncSession, event_id: UUID) -> Event:
     if event is None:
         raise NotFoundError(f"no event has event_id={event_id}")
     return event
+
+
+async def lock_events(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Take lock_event's lock on the events that match conditions, in order of id."""
+    await session.execute(
+        select(Event.id).where(*conditions).order_by(Event.id).with_for_update(key_share=True)
+    )
 
 
 def mark_event_completed(event: Event, *, now: datetime) -> None:

@@ -8,8 +8,9 @@ from sqlalchemy import ARRAY, Uuid, any_, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.models import Booking, BookingStatus
+from wellmet.bookings.offers import delete_waitlist
 from wellmet.events.models import Event, EventStatus
-from wellmet.events.service import lock_event, mark_event_completed
+from wellmet.events.service import lock_event, lock_events, mark_event_completed
 from wellmet.matching.candidates import list_participant_ids
 from wellmet.matching.errors import PicksNotOpenError
 from wellmet.matching.models import CHAT_LIFETIME, Match, Pick
@@ -31,6 +32,7 @@ async def close_matching_round(session: AsyncSession, *, event_id: UUID, now: da
 
     match_counts = await _create_mutual_matches(session, event_id=event_id, now=now)
     mark_event_completed(event, now=now)
+    await delete_waitlist(session, event_id=event_id)
     await _record_round_results(session, event=event, match_counts=match_counts, now=now)
     return event
 
@@ -89,23 +91,11 @@ async def _record_round_results(
     await record_notifications(session, results, now=now)
 
 
-async def list_open_round_event_ids(session: AsyncSession, *, user_id: UUID) -> list[UUID]:
-    """Return, in lock order, the events at which user_id can still get a match."""
-    return list(
-        await session.scalars(
-            select(Event.id)
-            .join_from(Booking, Event)
-            .where(
-                Booking.user_id == user_id,
-                Booking.status == BookingStatus.CHECKED_IN,
-                Event.status == EventStatus.PUBLISHED,
-            )
-            .order_by(Event.id)
-        )
-    )
-
-
 async def lock_open_rounds(session: AsyncSession, *, user_id: UUID) -> None:
     """Prevent a closing round from giving user_id a match until the transaction ends."""
-    for event_id in await list_open_round_event_ids(session, user_id=user_id):
-        await lock_event(session, event_id)
+    attended_event_ids = select(Booking.event_id).where(
+        Booking.user_id == user_id, Booking.status == BookingStatus.CHECKED_IN
+    )
+    await lock_events(
+        session, Event.id.in_(attended_event_ids), Event.status == EventStatus.PUBLISHED
+    )

@@ -1,10 +1,10 @@
 """Payment attempts, from an open checkout to its charge."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, case, insert, update
+from sqlalchemy import and_, bindparam, case, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.adapters.payment_gateway import CheckoutRequest, OpenCheckout, PaidCheckout
@@ -56,26 +56,43 @@ async def end_payment_attempts(
     )
 
 
-async def record_checkout_expiry(session: AsyncSession, *, payment_ref: str) -> None:
-    """Record the processor's word that the checkout can no longer be paid."""
+async def record_checkout_expiries(session: AsyncSession, *, payment_refs: Collection[str]) -> None:
+    """Record the processor's word that the checkouts can no longer be paid."""
     is_pending = Payment.status == PaymentStatus.PENDING
     await session.execute(
         update(Payment)
-        .where(Payment.payment_ref == payment_ref)
+        .where(Payment.payment_ref.in_(payment_refs))
         .values(status=case((is_pending, PaymentStatus.EXPIRED), else_=Payment.status), due_at=None)
     )
 
 
-async def reschedule_payment(session: AsyncSession, claimed: Payment, *, due_at: datetime) -> None:
-    """End the lease on claimed. If it was ended or settled meanwhile, it keeps its new due_at."""
-    is_unchanged = and_(Payment.status == claimed.status, Payment.due_at.is_not(None))
-    await session.execute(
+async def lock_available_payments(
+    session: AsyncSession, payment_ids: Collection[UUID]
+) -> set[UUID]:
+    """Lock those of payment_ids that no other transaction has locked, and return their ids."""
+    locked_ids = await session.scalars(
+        select(Payment.id)
+        .where(Payment.id.in_(payment_ids))
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    return set(locked_ids)
+
+
+async def reschedule_payments(session: AsyncSession, due_times: Mapping[Payment, datetime]) -> None:
+    """End the lease on each claimed payment. One ended or settled meanwhile keeps its due_at."""
+    if not due_times:
+        return
+    is_unchanged = and_(Payment.status == bindparam("claimed_status"), Payment.due_at.is_not(None))
+    due_at = case((is_unchanged, bindparam("due_time")), else_=Payment.due_at)
+    connection = await session.connection()
+    await connection.execute(
         update(Payment)
-        .where(Payment.id == claimed.id)
-        .values(
-            due_at=case((is_unchanged, due_at), else_=Payment.due_at),
-            locked_until=None,
-        )
+        .where(Payment.id == bindparam("payment_id"))
+        .values(due_at=due_at, locked_until=None),
+        [
+            {"payment_id": claimed.id, "claimed_status": claimed.status, "due_time": due_time}
+            for claimed, due_time in due_times.items()
+        ],
     )
 
 
@@ -92,9 +109,9 @@ def record_charge(payment: Payment, checkout: PaidCheckout, *, outcome: ChargeOu
     payment.due_at = None
 
 
-async def forfeit_ticket_charge(session: AsyncSession, *, booking_id: UUID) -> None:
+async def forfeit_ticket_charges(session: AsyncSession, *, booking_ids: Collection[UUID]) -> None:
     await session.execute(
         update(Payment)
-        .where(Payment.booking_id == booking_id, Payment.outcome == ChargeOutcome.TICKET)
+        .where(Payment.booking_id.in_(booking_ids), Payment.outcome == ChargeOutcome.TICKET)
         .values(outcome=ChargeOutcome.FORFEITED)
     )

@@ -4,7 +4,17 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import (
+    ColumnElement,
+    and_,
+    delete,
+    false,
+    insert,
+    literal,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.adapters.payment_gateway import FailedRefund
@@ -16,11 +26,14 @@ from wellmet.payments.models import ChargeOutcome, Payment, Refund, RefundStatus
 async def queue_refunds(
     session: AsyncSession, *, payment_ids: Collection[UUID], now: datetime
 ) -> None:
-    session.add_all(
-        Refund(payment_id=payment_id, status=RefundStatus.PENDING, created_at=now, due_at=now)
-        for payment_id in payment_ids
+    refunds = select(
+        Payment.id, literal(RefundStatus.PENDING.value), literal(now), literal(now)
+    ).where(Payment.id.in_(payment_ids))
+    await session.execute(
+        insert(Refund).from_select(
+            ["payment_id", "status", "created_at", "due_at"], refunds, include_defaults=False
+        )
     )
-    await session.flush()
 
 
 async def refund_ticket_charges(
@@ -93,6 +106,17 @@ def _match_claim(claimed: Refund) -> ColumnElement[bool]:
 async def is_current_claim(session: AsyncSession, claimed: Refund) -> bool:
     """Return whether nothing has settled, retried or claimed the refund since claimed was read."""
     return await session.scalar(select(Refund.id).where(_match_claim(claimed))) is not None
+
+
+async def complete_refunds(
+    session: AsyncSession, claimed_refunds: Collection[Refund], *, now: datetime
+) -> None:
+    """Record that the processor accepted claimed_refunds, where the claim is still current."""
+    await session.execute(
+        update(Refund)
+        .where(or_(false(), *map(_match_claim, claimed_refunds)))
+        .values(status=RefundStatus.SUCCEEDED, refunded_at=now, due_at=None)
+    )
 
 
 async def reschedule_refund(session: AsyncSession, claimed: Refund, *, due_at: datetime) -> None:

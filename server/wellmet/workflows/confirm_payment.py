@@ -19,7 +19,7 @@ from wellmet.bookings.checkout import abandon_checkout
 from wellmet.bookings.models import CancellationReason
 from wellmet.bookings.service import lock_live_hold_payment, lock_payment
 from wellmet.core.context import AppContext
-from wellmet.payments.attempts import has_expected_amount, record_checkout_expiry
+from wellmet.payments.attempts import has_expected_amount, record_checkout_expiries
 from wellmet.payments.models import Payment, PaymentStatus
 
 logger = structlog.get_logger()
@@ -52,7 +52,7 @@ async def apply_checkout(context: AppContext, checkout: Checkout) -> None:
             await _settle_payment(context, payment, checkout)
     elif isinstance(checkout, ExpiredCheckout):
         async with context.database.begin_transaction() as session:
-            await record_checkout_expiry(session, payment_ref=checkout.payment_ref)
+            await record_checkout_expiries(session, payment_refs=[checkout.payment_ref])
 
 
 async def _apply_confirmation(context: AppContext, checkout: PaidCheckout) -> None:
