@@ -9,6 +9,7 @@ from wellmet.check_ins.errors import UnknownCodeError, WrongEventError
 from wellmet.check_ins.roster import fetch_roster_entry
 from wellmet.check_ins.rules import has_badges, validate_check_in_time, validate_ticket
 from wellmet.check_ins.schemas import RosterEntry, Scan
+from wellmet.check_ins.sockets import publish_check_in_change
 from wellmet.core.context import AppContext
 from wellmet.events.service import lock_event
 from wellmet.notifications.service import repeat_post_event_fan_outs
@@ -35,6 +36,7 @@ async def record_check_in(context: AppContext, *, event_id: UUID, scan: Scan) ->
                 await reserve_badge_numbers(session, event_id)
             if now >= event.ends_at:
                 await repeat_post_event_fan_outs(session, event_id=event_id)
+            await publish_check_in_change(session, user_id=user.id)
         return await fetch_roster_entry(session, context, event=event, booking_id=booking.id)
 
 
@@ -52,6 +54,7 @@ async def undo_check_in(context: AppContext, *, event_id: UUID, booking_id: UUID
         )
         if booking is not None:
             clear_check_in(booking)
+            await publish_check_in_change(session, user_id=booking.user_id)
         return await fetch_roster_entry(session, context, event=event, booking_id=booking_id)
 
 
