@@ -16,6 +16,7 @@ PUBLIC_OPERATIONS = {
     "GET /payments/return",
     "GET /share/covers/{event_type}",
     "GET /share/events/{event_id}",
+    "GET /share/font",
     "POST /auth/request",
     "POST /auth/verify",
 }

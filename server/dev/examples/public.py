@@ -7,7 +7,7 @@ from dev.examples.requests import Example
 catalogue = Catalogue()
 
 
-@catalogue.add_routes("GET /health", "GET /operator")
+@catalogue.add_routes("GET /health", "GET /operator", "GET /share/font")
 async def arrange_empty_request(factory: ExampleFactory) -> Example:
     return Example()
 

@@ -14,9 +14,9 @@
 </svg>
 <h1>{{ self.title() }}</h1>
 {% if is_submitted %}
-<p class="muted">Your ticket will be in My tickets as soon as your bank confirms. We’ll e-mail it to you too.</p>
+<p class="muted">Your ticket will be in My tickets as soon as your bank confirms. We'll e-mail it to you too.</p>
 {% else %}
-<p class="muted">You haven’t been charged. Head back to the app if you’d like to try again.</p>
+<p class="muted">You haven't been charged. Head back to the app if you'd like to try again.</p>
 {% endif %}
 <a class="button" href="wellmet://">Back to Wellmet</a>
 {% endblock %}
