@@ -76,7 +76,7 @@ test('replaces a delayed alarm with the inbox entry', async () => {
 
   await applySummary({displayable: [reminder]});
 
-  expect(getDisplayedTitles()).toEqual(['See you at 7:30 pm']);
+  expect(getDisplayedTitles()).toEqual(['See you at 7:30\u00a0pm']);
   expect(await notifier.getScheduledIds()).toEqual([]);
 });
 

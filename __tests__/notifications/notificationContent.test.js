@@ -19,7 +19,7 @@ test.each(SERVER_KINDS)('the app knows the kind %s', kind => {
 });
 
 test.each([
-  ['reminder_24h', {}, 'Twelve Dates is Thu 7:30 pm, at The Glasshouse.'],
+  ['reminder_24h', {}, 'Twelve Dates is Thu 7:30\u00a0pm, at The Glasshouse.'],
   ['round_result', {matchCount: 1}, 'You have a new match from Twelve Dates.'],
   [
     'round_result',

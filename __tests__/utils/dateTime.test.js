@@ -8,9 +8,9 @@ import {
 } from '../../src/utils/dateTime';
 
 test.each([
-  ['2027-02-11T19:30:00Z', 'Europe/London', 'Thu 11 Feb, 7:30 pm'],
-  ['2027-07-01T23:30:00Z', 'Europe/London', 'Fri 2 Jul, 12:30 am'],
-  ['2027-02-11T19:30:00Z', 'America/New_York', 'Thu 11 Feb, 2:30 pm'],
+  ['2027-02-11T19:30:00Z', 'Europe/London', 'Thu 11 Feb, 7:30\u00a0pm'],
+  ['2027-07-01T23:30:00Z', 'Europe/London', 'Fri 2 Jul, 12:30\u00a0am'],
+  ['2027-02-11T19:30:00Z', 'America/New_York', 'Thu 11 Feb, 2:30\u00a0pm'],
 ])('formatDateTime shows %s in %s as %s', (instant, timeZone, expected) => {
   expect(formatDateTime(instant, timeZone)).toBe(expected);
 });
@@ -22,7 +22,7 @@ test('formatTimeRange spans midnight', () => {
       '2027-02-14T01:00:00Z',
       'Europe/London',
     ),
-  ).toBe('9:00 pm – 1:00 am');
+  ).toBe('9:00\u00a0pm – 1:00\u00a0am');
 });
 
 test('formatFullDate keeps the day of a date without a zone', () => {
@@ -30,7 +30,7 @@ test('formatFullDate keeps the day of a date without a zone', () => {
 });
 
 test('formatTimeOfDay converts a 24-hour time', () => {
-  expect(formatTimeOfDay('00:05')).toBe('12:05 am');
+  expect(formatTimeOfDay('00:05')).toBe('12:05\u00a0am');
 });
 
 test.each([

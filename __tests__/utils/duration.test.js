@@ -9,9 +9,9 @@ import {
 test.each([
   [7 * DAY_MS - 1, '6 days'],
   [DAY_MS, '1 day'],
-  [DAY_MS - 1, '23 h'],
-  [HOUR_MS - 1, '59 min'],
-  [1, '1 min'],
+  [DAY_MS - 1, '23\u00a0h'],
+  [HOUR_MS - 1, '59\u00a0min'],
+  [1, '1\u00a0min'],
 ])('formatTimeLeft formats %i ms as %s', (remainingMs, expected) => {
   expect(formatTimeLeft(remainingMs)).toBe(expected);
 });

@@ -27,6 +27,12 @@ body,
   text-rendering: geometricPrecision;
 }
 
+/* Approximates the phones' line breaking. react-native-web's white-space would reset it. */
+div,
+h1 {
+  text-wrap-style: pretty !important;
+}
+
 input,
 select,
 textarea {
@@ -53,7 +59,9 @@ body > div[style*='safe-area-inset'] {
 .system-bars::before {
   content: '9:41';
   top: 0;
+  right: 8%;
   left: 10%;
+  background: url('./statusIcons.svg') right / auto 0.75em no-repeat;
   color: white;
   font: calc(10px + var(--inset-top) / 8) / var(--inset-top)
     'PlusJakartaSans-Bold';

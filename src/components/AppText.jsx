@@ -10,6 +10,8 @@ export default function AppText({
 }) {
   return (
     <Text
+      // As in the system's labels, iOS then avoids a last line of one word.
+      lineBreakStrategyIOS="standard"
       style={[
         textStyles[variant],
         {color: colors[color], textAlign: align},

@@ -1,7 +1,9 @@
 // The 10-year build is 60 KB; the full time zone data is 729 KB.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import {NO_BREAK_SPACE} from './text';
 
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
+const TIME_FORMAT = `h:mm${NO_BREAK_SPACE}a`;
 
 /** Returns `instant` in the IANA `timeZone`, or in the device's zone when that is omitted. */
 export function toZonedMoment(instant, timeZone) {
@@ -23,7 +25,7 @@ export function getTimeZoneNames() {
 }
 
 export function formatTime(instant, timeZone) {
-  return toZonedMoment(instant, timeZone).format('h:mm a');
+  return toZonedMoment(instant, timeZone).format(TIME_FORMAT);
 }
 
 export function formatDate(instant, timeZone) {
@@ -43,11 +45,11 @@ export function formatFullDate(instant, timeZone) {
 }
 
 export function formatDateTime(instant, timeZone) {
-  return toZonedMoment(instant, timeZone).format('ddd D MMM, h:mm a');
+  return toZonedMoment(instant, timeZone).format(`ddd D MMM, ${TIME_FORMAT}`);
 }
 
 export function formatWeekdayTime(instant, timeZone) {
-  return toZonedMoment(instant, timeZone).format('ddd h:mm a');
+  return toZonedMoment(instant, timeZone).format(`ddd ${TIME_FORMAT}`);
 }
 
 /** Names the end's date when the range lasts a day or more. */

@@ -1,4 +1,4 @@
-import {formatCount} from './text';
+import {formatCount, NO_BREAK_SPACE} from './text';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -11,9 +11,10 @@ export function formatTimeLeft(remainingMs) {
     return formatCount(Math.floor(remainingMs / DAY_MS), 'day');
   }
   if (remainingMs >= HOUR_MS) {
-    return `${Math.floor(remainingMs / HOUR_MS)} h`;
+    return `${Math.floor(remainingMs / HOUR_MS)}${NO_BREAK_SPACE}h`;
   }
-  return `${Math.max(1, Math.floor(remainingMs / MINUTE_MS))} min`;
+  const minuteCount = Math.max(1, Math.floor(remainingMs / MINUTE_MS));
+  return `${minuteCount}${NO_BREAK_SPACE}min`;
 }
 
 function padTwoDigits(value) {

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
