@@ -59,7 +59,7 @@ scene('inbox longest text', async ({app, page, capture}) => {
 
 scene('inbox empty', async ({app, capture}) => {
   await openInbox(app);
-  await capture(app.getButton('Browse events'));
+  await capture(app.getButton('Find an event'));
 });
 
 scene('inbox first load', async ({app, page, capture}) => {

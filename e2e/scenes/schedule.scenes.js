@@ -67,7 +67,7 @@ scene('bye, offline', async ({app, page, capture}) => {
   await openRunningSchedule(app, 1);
   await page.getByText('Take a break').waitFor();
   await app.goOffline();
-  await capture(page.getByText('Offline – your notes still save'));
+  await capture(page.getByText('Offline – you can still take notes'));
 });
 
 scene('longest text', async ({app, page, server, capture}) => {

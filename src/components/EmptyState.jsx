@@ -1,42 +1,33 @@
 import {StyleSheet, View} from 'react-native';
-import {useIsCompactScreen} from '../hooks/useIsCompactScreen';
 import {colors, radii, shadows, spacing} from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
+import IllustrationFrame from './IllustrationFrame';
 
-function Illustration({icon, badgeIcon, badgeTone}) {
-  const size = useIsCompactScreen() ? 96 : 148;
-  const tileSize = size * 0.58;
+function IconIllustration({icon, badgeIcon, badgeTone}) {
   return (
-    <View
-      style={[
-        styles.illustration,
-        {width: size, height: size, marginBottom: size * 0.1},
-      ]}>
-      <View
-        style={[
-          styles.tile,
-          {width: tileSize, height: tileSize, borderRadius: tileSize / 4},
-        ]}>
-        <Icon name={icon} size={size * 0.3} color="text" />
+    <View>
+      <View style={styles.tile}>
+        <Icon name={icon} size={46} color="text" />
       </View>
       <IconDisc
         icon={badgeIcon}
         tone={badgeTone}
         isSolid
-        size={size * 0.3}
         style={styles.badge}
       />
     </View>
   );
 }
 
+/** `illustration` replaces the tile that `icon` and `badgeIcon` describe. */
 export default function EmptyState({
   icon,
   badgeIcon = 'sparkles',
   badgeTone = 'accent',
+  illustration,
   title,
   message,
   actionLabel,
@@ -46,12 +37,20 @@ export default function EmptyState({
 }) {
   return (
     <View style={[styles.container, style]}>
-      <Illustration icon={icon} badgeIcon={badgeIcon} badgeTone={badgeTone} />
+      <IllustrationFrame>
+        {illustration ?? (
+          <IconIllustration
+            icon={icon}
+            badgeIcon={badgeIcon}
+            badgeTone={badgeTone}
+          />
+        )}
+      </IllustrationFrame>
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -72,19 +71,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  illustration: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.divider,
-  },
   tile: {
+    width: 92,
+    height: 92,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radii.card,
     backgroundColor: colors.surface,
     transform: [{rotate: '-8deg'}],
     ...shadows.card,
   },
-  badge: {position: 'absolute', right: '3%', bottom: '8%'},
+  badge: {position: 'absolute', right: -26, bottom: -20},
+  message: {maxWidth: 330},
   action: {minWidth: 150, marginTop: spacing.md, paddingHorizontal: spacing.xl},
 });

@@ -6,7 +6,7 @@ export default function FailureState({error, onRetry, style}) {
     <EmptyState
       icon="cloud-outline"
       badgeIcon="alert"
-      badgeTone="match"
+      badgeTone="error"
       title="That didn't load"
       message={getErrorMessage(error)}
       actionLabel="Try again"

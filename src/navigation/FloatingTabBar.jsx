@@ -1,10 +1,22 @@
 import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AppText, CountBadge, Icon, PressableScale} from '../components';
+import {
+  AppText,
+  CountBadge,
+  GradientFill,
+  Icon,
+  PressableScale,
+} from '../components';
 import {colors, radii, shadows, sizes, spacing} from '../theme';
 
 const NARROW_WINDOW_WIDTH = 360;
+
+// Content fades into the page as it scrolls under the bar.
+const FADE_STOPS = [
+  {offset: 0, color: 'background', opacity: 0},
+  {offset: 0.55, color: 'background'},
+];
 
 function TabButton({title, iconName, badgeCount, isSelected, onPress}) {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -65,6 +77,7 @@ export default function FloatingTabBar({
         styles.container,
         {paddingBottom: Math.max(insets.bottom, spacing.sm)},
       ]}>
+      <GradientFill stops={FADE_STOPS} style={styles.fade} />
       <View role="tablist" aria-label="Main" style={styles.bar}>
         {state.routes.map((route, index) => {
           const {title, iconName, tabBarBadge} = descriptors[route.key].options;
@@ -93,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: '3%',
     pointerEvents: 'box-none',
   },
+  fade: {top: -spacing.lg},
   bar: {
     flexDirection: 'row',
     minHeight: sizes.tabBar,
@@ -107,10 +121,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
     borderRadius: radii.round,
   },
-  selectedTab: {backgroundColor: colors.primary},
+  selectedTab: {
+    minWidth: '22%',
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.primary,
+  },
   narrowLabel: {fontSize: 11},
   badge: {position: 'absolute', top: -6, left: 14},
 });

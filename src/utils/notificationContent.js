@@ -116,7 +116,7 @@ const DESCRIBERS = {
     return {
       icon: 'hourglass',
       tone: 'accent',
-      title: 'A seat has come up',
+      title: 'A seat has come free',
       body: `We're holding a seat for you at ${eventTitle} until ${deadline}.`,
     };
   },

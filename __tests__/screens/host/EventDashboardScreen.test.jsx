@@ -107,7 +107,7 @@ test('returns an event without bookings to draft', async () => {
   await renderWithEvent(buildStaffEvent({hasBookings: false}));
 
   await pressButton('Return to draft');
-  await pressButton('Unpublish');
+  await pressButton('Yes, make it a draft');
 
   expect(await screen.findByText('Returned to draft')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import {
   pressButton,
   renderScreen,
 } from '../../support';
+import {buildAttendedBooking} from '../../support/bookingFixtures';
 import {createFakeNotifier} from '../../support/fakeNotifier';
 import {buildMatch, buildMessage} from '../../support/matchingFixtures';
 
@@ -31,6 +32,18 @@ test('shows the empty state without matches', async () => {
   expect(
     await screen.findByText('Matches appear after your next event.'),
   ).toBeVisible();
+});
+
+test('links to picks that are open', async () => {
+  fakeApi.mockRoute('GET /bookings', buildPage([buildAttendedBooking(5)]));
+  await renderMatches([]);
+
+  await pressButton('Make your picks');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'Picks',
+    params: {eventId: 'event-1'},
+  });
 });
 
 test('offers Try again after a failure', async () => {

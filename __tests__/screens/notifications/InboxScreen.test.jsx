@@ -59,9 +59,9 @@ test('shows a heading for each age group', async () => {
 });
 
 test.each([
-  ['2027-02-10T00:01', 'Today', '12:01 am'],
-  ['2027-02-09T23:59', 'Yesterday', '11:59 pm'],
-  ['2027-02-04T09:00', 'This week', 'Thu 9:00 am'],
+  ['2027-02-10T00:01', 'Today', '12:01\u00a0am'],
+  ['2027-02-09T23:59', 'Yesterday', '11:59\u00a0pm'],
+  ['2027-02-04T09:00', 'This week', 'Thu 9:00\u00a0am'],
   ['2027-02-03T23:59', 'Earlier', '3 Feb'],
 ])('on 10 February, %s is under %s', (createdAt, groupTitle, timeLabel) => {
   const nowMs = Date.parse('2027-02-10T00:05');
@@ -142,7 +142,7 @@ test('the empty state leads to Events', async () => {
   mockInbox([]);
   await renderScreen(<InboxScreen />);
 
-  await pressButton('Browse events');
+  await pressButton('Find an event');
 
   expect(getCurrentRoute()).toEqual({name: 'Home', params: {screen: 'Events'}});
 });

@@ -147,7 +147,7 @@ test.each([
   ['Refund delayed', {refundStatus: 'failed'}],
   ['Cancelled', {amountPence: 0}],
   [
-    /The organiser cancelled this event/,
+    /The organisers cancelled this event/,
     {refundStatus: 'pending', cancellationReason: 'event_cancelled'},
   ],
   [

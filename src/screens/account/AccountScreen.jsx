@@ -30,7 +30,7 @@ function EarlyAccessCard({hasEarlyAccess}) {
     <RowGroup>
       <ListRow
         title="No early access yet"
-        subtitle="It's by invitation from the hosts"
+        subtitle="The organisers offer it by invitation"
         icon="flash-outline"
       />
     </RowGroup>

@@ -9,13 +9,13 @@ import UnsentScansWarning from './UnsentScansWarning';
 function getConfirmationMessage({checkedInCount, submittedCount}) {
   const missingCount = checkedInCount - submittedCount;
   if (missingCount === 0) {
-    return "Everyone has submitted. You can't undo this.";
+    return "Everyone has submitted. This can't be undone.";
   }
   return `${formatCount(
     missingCount,
     'guest has',
     'guests have',
-  )} not submitted and will get no matches. You can't undo this.`;
+  )} not submitted and will get no matches. This can't be undone.`;
 }
 
 export default function CloseRoundFooter({matchingRound}) {

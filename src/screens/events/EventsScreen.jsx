@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {EmptyState, PagedList, Screen} from '../../components';
+import {CoverFan, EmptyState, PagedList, Screen} from '../../components';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useEventList} from '../../hooks/useEvents';
 import {
@@ -27,9 +27,9 @@ function EmptyEventList({hasFilters}) {
   if (!hasFilters) {
     return (
       <EmptyState
-        icon="calendar-outline"
+        illustration={<CoverFan />}
         title="Nothing announced yet"
-        message="Check back soon for new events."
+        message="Speed dating, parties and run clubs will appear here. Check back soon."
       />
     );
   }

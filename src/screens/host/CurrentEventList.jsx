@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState, PagedList, Section} from '../../components';
+import {CoverFan, EmptyState, PagedList, Section} from '../../components';
 import {useRefreshHosting, useStaffEvents} from '../../hooks/useHosting';
 import {spacing} from '../../theme';
 import {isEveningEvent} from '../../utils/eventDates';
@@ -84,8 +84,7 @@ export default function CurrentEventList() {
       skeleton={<HostSkeleton />}
       emptyState={
         <EmptyState
-          icon="calendar-outline"
-          badgeIcon="add"
+          illustration={<CoverFan />}
           title="Nothing coming up"
           message="Plan your next event, and publish it when you're ready."
           actionLabel="Create an event"

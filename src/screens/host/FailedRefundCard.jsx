@@ -55,7 +55,9 @@ export default function FailedRefundCard({refund}) {
           <AppText
             variant="caption"
             color="textSecondary"
-            selectable>{`Payment ${refund.chargeRef}`}</AppText>
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            selectable>{`Reference ${refund.chargeRef}`}</AppText>
         </View>
         <Button
           label="Retry refund"

@@ -1,5 +1,7 @@
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {Avatar, Button, Card, Chip, ListRow} from '../../components';
+import {spacing} from '../../theme';
 import {formatPrice} from '../../utils/price';
 import {formatBookingCode} from '../../utils/text';
 import {getAttendeeName} from './hostLabels';
@@ -26,7 +28,7 @@ function StaffBookingRow({booking, onRefund}) {
           booking.amountPence,
           booking.currency,
         )}`}
-        leading={<Avatar uri={booking.thumbnailUrl} name={name} size={48} />}
+        leading={<Avatar uri={booking.thumbnailUrl} name={name} size={44} />}
         trailing={
           booking.isRefundable && (
             <Button
@@ -35,6 +37,7 @@ function StaffBookingRow({booking, onRefund}) {
               variant="secondary"
               size="small"
               onPress={() => onRefund(booking)}
+              style={styles.action}
             />
           )
         }>
@@ -45,3 +48,7 @@ function StaffBookingRow({booking, onRefund}) {
 }
 
 export default memo(StaffBookingRow);
+
+const styles = StyleSheet.create({
+  action: {paddingHorizontal: spacing.md},
+});

@@ -14,7 +14,9 @@ import {spacing} from '../../theme';
 import {getListItems} from '../../utils/pagination';
 import NotificationBell from '../notifications/NotificationBell';
 import NotificationsDeniedBanner from '../notifications/NotificationsDeniedBanner';
+import OpenPicksCards from '../tickets/OpenPicksCards';
 import {groupMatchesByEvent, isUnopenedMatch} from './matchGroups';
+import MatchIllustration from './MatchIllustration';
 import MatchRevealCard from './MatchRevealCard';
 import MatchRow from './MatchRow';
 
@@ -53,6 +55,7 @@ export default function MatchesScreen({navigation}) {
         ListHeaderComponent={
           <>
             <NotificationsDeniedBanner style={styles.headerItem} />
+            <OpenPicksCards cardStyle={styles.headerItem} />
             {revealedMatch && (
               <MatchRevealCard
                 key={revealedMatch.id}
@@ -65,7 +68,7 @@ export default function MatchesScreen({navigation}) {
         ListHeaderComponentStyle={styles.header}
         emptyState={
           <EmptyState
-            icon="heart-outline"
+            illustration={<MatchIllustration />}
             title="Matches appear after your next event."
             message="Meet in person, pick who you'd see again, and chat here if it's mutual."
             actionLabel="Find an event"

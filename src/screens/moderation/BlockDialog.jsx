@@ -15,7 +15,7 @@ export default function BlockDialog({
       isDestructive
       icon="ban"
       title={`Block ${person.firstName}?`}
-      message="This chat disappears for you both, and you'll never be matched again. We won't notify them. You can't undo this."
+      message="This chat disappears for you both, and you'll never be matched again. We won't notify them. This can't be undone."
       confirmLabel="Block"
       successMessage={`${person.firstName} is blocked`}
       mutation={blockMatch}

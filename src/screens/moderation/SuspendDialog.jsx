@@ -3,7 +3,7 @@ import {formatCount} from '../../utils/text';
 
 function describeSuspension({isDeleted, upcomingTicketCount}) {
   if (isDeleted) {
-    return "They have deleted their account. Their e-mail address will never be able to sign up again. You can't undo this.";
+    return "They have deleted their account. Their e-mail address will never be able to sign up again. This can't be undone.";
   }
   const tickets =
     upcomingTicketCount > 0

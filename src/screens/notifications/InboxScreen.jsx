@@ -68,7 +68,7 @@ export default function InboxScreen({navigation}) {
             badgeIcon="checkmark"
             title="You're all caught up"
             message="News about your tickets, matches and new events will appear here."
-            actionLabel="Browse events"
+            actionLabel="Find an event"
             onAction={() => navigation.popTo('Home', {screen: 'Events'})}
           />
         }

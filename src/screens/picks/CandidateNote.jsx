@@ -12,7 +12,7 @@ export default function CandidateNote({note}) {
     <View style={styles.note}>
       {note.isProvisionalYes && (
         <View style={styles.provisionalYes}>
-          <Icon name="heart" size={12} color="accentText" />
+          <Icon name="star" size={12} color="accentText" />
           <AppText variant="chip" color="accentText" style={styles.label}>
             Provisional yes
           </AppText>

@@ -59,7 +59,7 @@ export default function PicksEmptyState({picks}) {
     <EmptyState
       icon="people-outline"
       title="Nobody to pick this time"
-      message="There's no one here for you to pick from this event. The next one brings a whole new room."
+      message="Every room is different, and the next one is full of new faces."
       actionLabel="Find an event"
       onAction={() => navigation.popTo('Home', {screen: 'Events'})}
     />

@@ -59,7 +59,7 @@ export default function ScheduleScreen({route}) {
     <Screen header={header}>
       <QueryState
         query={query}
-        offlineMessage="Offline – your notes still save">
+        offlineMessage="Offline – you can still take notes">
         {() => (
           <ScrollContent onRefresh={query.refetch}>
             <ScheduleRounds

@@ -15,7 +15,8 @@ import {spacing} from '../../theme';
 import {toOptions} from '../../utils/labels';
 import {getListItems} from '../../utils/pagination';
 import NotificationBell from '../notifications/NotificationBell';
-import PicksCard from './PicksCard';
+import OpenPicksCards from './OpenPicksCards';
+import TicketIllustration from './TicketIllustration';
 import TicketRow from './TicketRow';
 import {getPastRows, getUpcomingRows} from './ticketRows';
 
@@ -23,10 +24,12 @@ const PERIOD_OPTIONS = toOptions({upcoming: 'Upcoming', past: 'Past'});
 
 const EMPTY_STATES = {
   upcoming: {
+    illustration: <TicketIllustration />,
     title: 'Nothing booked',
     message: 'Your next ticket will be waiting here.',
   },
   past: {
+    icon: 'ticket-outline',
     badgeIcon: 'time',
     title: 'No past tickets',
     message: "Events you've been to will appear here, with any refunds.",
@@ -78,11 +81,7 @@ export default function MyTicketsScreen({navigation}) {
         offlineMessage="Offline – showing saved tickets"
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            {bookings
-              .filter(({status}) => status === 'checked_in')
-              .map(booking => (
-                <PicksCard key={booking.id} booking={booking} />
-              ))}
+            <OpenPicksCards />
             <SegmentedPills
               label="Tickets"
               options={PERIOD_OPTIONS}
@@ -93,7 +92,6 @@ export default function MyTicketsScreen({navigation}) {
         }
         emptyState={
           <EmptyState
-            icon="ticket-outline"
             actionLabel="Find an event"
             onAction={() => navigation.navigate('Events')}
             {...EMPTY_STATES[period]}

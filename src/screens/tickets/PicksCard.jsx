@@ -3,7 +3,7 @@ import {Button, Countdown, NoticeCard} from '../../components';
 import {useArePicksOpen} from './useArePicksOpen';
 
 /** Renders only while the booking's picks are open. */
-export default function PicksCard({booking}) {
+export default function PicksCard({booking, style}) {
   const navigation = useNavigation();
   const arePicksOpen = useArePicksOpen(booking);
   const {event} = booking;
@@ -15,6 +15,7 @@ export default function PicksCard({booking}) {
     <NoticeCard
       icon="heart"
       tone="match"
+      style={style}
       title="Who would you see again?"
       message={
         <Countdown until={booking.pickDeadline}>

@@ -2,12 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {AppText, IconDisc} from '../../components';
 import {useHasPassed} from '../../hooks/useCountdown';
+import {useIsCompactScreen} from '../../hooks/useIsCompactScreen';
 import {colors, spacing} from '../../theme';
 import {formatBookingCode} from '../../utils/text';
 import BookingChip from './BookingChip';
 import {describeInactiveTicket} from './describeInactiveTicket';
 
 const QR_CODE_SIZE = 184;
+const COMPACT_QR_CODE_SIZE = 147;
 
 function InactiveStub({booking}) {
   const {icon, tone, title, message} = describeInactiveTicket(booking);
@@ -21,7 +23,7 @@ function InactiveStub({booking}) {
         {message}
       </AppText>
       <AppText selectable variant="caption" color="textSecondary">
-        {`Booking ${formatBookingCode(booking.code)}`}
+        {`Ticket code ${formatBookingCode(booking.code)}`}
       </AppText>
     </View>
   );
@@ -31,6 +33,7 @@ function InactiveStub({booking}) {
 export default function TicketStub({booking}) {
   const {status, code, event} = booking;
   const hasEventEnded = useHasPassed(event.endsAt);
+  const isCompact = useIsCompactScreen();
 
   if (hasEventEnded || !['paid', 'checked_in'].includes(status)) {
     return <InactiveStub booking={booking} />;
@@ -44,7 +47,7 @@ export default function TicketStub({booking}) {
         style={styles.qrCode}>
         <QRCode
           value={code}
-          size={QR_CODE_SIZE}
+          size={isCompact ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE}
           color={colors.text}
           backgroundColor={colors.surface}
         />

@@ -3,7 +3,7 @@ import {formatExactAmount} from '../../utils/price';
 
 const CANCELLATION_EXPLANATIONS = {
   attendee: 'You cancelled this ticket.',
-  event_cancelled: 'The organiser cancelled this event.',
+  event_cancelled: 'The organisers cancelled this event.',
 };
 
 function explainCancellation(booking) {
@@ -43,7 +43,7 @@ export function describeInactiveTicket(booking) {
       icon: 'alert',
       tone: 'error',
       title: 'Refund delayed',
-      message: `${explanation} We couldn't return ${amount} to your card, and the organiser has been told.`,
+      message: `${explanation} We couldn't return ${amount} to your card, and the organisers have been told.`,
     },
     refunded: {
       icon: 'arrow-undo',

@@ -14,6 +14,7 @@ export const bookingMessages = {
   // Payment
   hold_expired: 'Your seat is no longer held.',
   already_paid: "You've already paid for this ticket.",
+  payment_not_required: "This ticket is free, so there's nothing to pay.",
   payment_unavailable:
     "Card payments aren't working just now. Your seat is still held, so try again in a moment.",
 };

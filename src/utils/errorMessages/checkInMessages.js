@@ -4,6 +4,7 @@ export const checkInMessages = {
   ticket_not_paid: "This booking hasn't been paid for.",
   ticket_refunded: 'This ticket was cancelled or refunded.',
   attendee_suspended: "This guest's account has been suspended.",
+  already_checked_in: 'Already checked in',
   wrong_day: 'Guests can only check in on the day of the event.',
   check_in_closed: 'Check-in has closed for this event.',
   not_in_saved_roster:

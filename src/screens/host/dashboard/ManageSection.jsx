@@ -77,7 +77,7 @@ export default function ManageSection({event}) {
         icon="eye-off-outline"
         title="Return to draft?"
         message="Nobody can see or book this event until you publish it again."
-        confirmLabel="Unpublish"
+        confirmLabel="Yes, make it a draft"
         successMessage="Returned to draft"
         {...getOverlayProps('unpublish')}
       />

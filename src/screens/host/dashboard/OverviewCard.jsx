@@ -4,6 +4,7 @@ import {
   Chip,
   ChipRow,
   EventCover,
+  Icon,
   RowGroup,
   StatFigure,
 } from '../../../components';
@@ -31,8 +32,24 @@ function describeNextSale({status, earlyAccessFrom, publicSaleFrom, timeZone}) {
     : `Opens to all ${formatDateTime(publicSaleFrom, timeZone)}`;
 }
 
+function DetailLine({icon, text}) {
+  return (
+    <View style={styles.detailLine}>
+      <Icon name={icon} size={16} color="textSecondary" />
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={2}
+        style={styles.detailText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 export default function OverviewCard({event}) {
   const {startsAt, endsAt, timeZone} = event;
+  const timeRange = formatTimeRange(startsAt, endsAt, timeZone);
   const nextSale = describeNextSale(event);
   return (
     <RowGroup>
@@ -41,18 +58,18 @@ export default function OverviewCard({event}) {
           <Chip {...PHASE_CHIPS[event.phase]} />
         </EventCover>
         <View style={styles.block}>
-          <View>
+          <View style={styles.summary}>
             <AppText role="heading" variant="title">
               {event.title}
             </AppText>
-            <AppText color="textSecondary">
-              {`${formatDate(startsAt, timeZone)}, ${formatTimeRange(
-                startsAt,
-                endsAt,
-                timeZone,
-              )}`}
-            </AppText>
-            <AppText color="textSecondary">{`${event.venueName}, ${event.city}`}</AppText>
+            <DetailLine
+              icon="calendar-outline"
+              text={`${formatDate(startsAt, timeZone)}, ${timeRange}`}
+            />
+            <DetailLine
+              icon="location-outline"
+              text={`${event.venueName}, ${event.city}`}
+            />
           </View>
           <ChipRow>
             <Chip
@@ -88,7 +105,10 @@ export default function OverviewCard({event}) {
 }
 
 const styles = StyleSheet.create({
-  cover: {height: 112, padding: spacing.md},
+  cover: {height: 138, padding: spacing.md},
+  summary: {gap: 6},
+  detailLine: {flexDirection: 'row', gap: 6},
+  detailText: {flex: 1},
   block: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
   figures: {flexDirection: 'row'},
   wideFigure: {flex: 1.3},
