@@ -1,6 +1,7 @@
 """The seed's events: every type and sale state, dated relative to now."""
 
 from datetime import UTC, datetime, timedelta
+from uuid import NAMESPACE_OID, uuid5
 from zoneinfo import ZoneInfo
 
 from dev.factory import Factory
@@ -162,4 +163,8 @@ async def create_events(factory: Factory) -> dict[str, Event]:
             "matching_closed_at": this_hour - timedelta(days=6, hours=19),
         },
     }
-    return {key: await factory.create_event(**columns) for key, columns in columns_by_key.items()}
+    # The app chooses a default cover's palette by event id, so fixed ids keep the covers stable.
+    return {
+        key: await factory.create_event(id=uuid5(NAMESPACE_OID, f"seed-{key}"), **columns)
+        for key, columns in columns_by_key.items()
+    }
