@@ -16,6 +16,16 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset'],
     env: {
+      // As with Metro's inline requires, a test file loads only the modules that it uses.
+      test: {
+        presets: [
+          [
+            'module:@react-native/babel-preset',
+            {lazyImportExportTransform: () => true},
+          ],
+        ],
+        plugins: ['react-native-paper/babel'],
+      },
       production: {
         plugins: [
           [

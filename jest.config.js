@@ -14,6 +14,13 @@ function createProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {...preset.haste, defaultPlatform: platform},
+    // Time moves only while a test waits, so the machine's speed and date change no result.
+    fakeTimers: {
+      enableGlobally: true,
+      // React's scheduler and promises run on these.
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+      now: Date.parse('2027-01-09T12:00:00Z'),
+    },
     testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
     modulePathIgnorePatterns: ['<rootDir>/out/', '<rootDir>/server/'],
     setupFiles: ['<rootDir>/__tests__/support/mockNativeModules.js'],

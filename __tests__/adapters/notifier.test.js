@@ -3,14 +3,14 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
-import {NativeModules, Platform} from 'react-native';
+import {Platform} from 'react-native';
 import {notifier} from '../../src/adapters/notifier';
+import {fakeNotifeeModule as nativeModule} from '../support/fakeNativeNotifications';
 
 jest.mock('@notifee/react-native', () =>
   require('../support/fakeNativeNotifications').loadNotifee(),
 );
 
-const nativeModule = NativeModules.NotifeeApiModule;
 const NOTIFICATION = {
   id: 'event_cancelled:1',
   toggle: null,

@@ -4,9 +4,6 @@ import {Countdown} from '../../src/components';
 import {setServerTime} from '../../src/services/serverClock';
 import {HOUR_MS, formatTimer} from '../../src/utils/duration';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
 }

@@ -29,8 +29,6 @@ async function launchApp() {
 }
 
 // The tab navigator sets state from a timer after each tab change.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('opens the screen of the tap that launched the app', async () => {
   const notifier = createFakeNotifier({launchTap: reminder});

@@ -20,9 +20,6 @@ function CalendarButton() {
 }
 
 describe('the permission request', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test.each([
     {hasTicket: true, permission: 'undetermined', expectedCount: 1},
     {hasTicket: false, permission: 'undetermined', expectedCount: 0},

@@ -7,14 +7,12 @@ import {fakeApi, NETWORK_FAILURE} from '../support/fakeApi';
 let stopMonitoring;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   fakeApi.mockRoute('GET /health');
   stopMonitoring = monitorConnectivity();
 });
 
 afterEach(() => {
   stopMonitoring();
-  jest.useRealTimers();
 });
 
 test('losing the network means offline', () => {

@@ -25,9 +25,6 @@ async function restartAfter(runQueries, elapsedMs = 1000) {
   return secondClient;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a persisted query is restored after 20 days', async () => {
   const queryClient = await restartAfter(
     client => client.fetchQuery(PERSISTED_QUERY),

@@ -8,13 +8,11 @@ import {
 import {fakeSocket} from '../support/fakeSocket';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   openSocket({onRefused: () => {}});
 });
 
 afterEach(() => {
   closeSocket();
-  jest.useRealTimers();
 });
 
 test('delivers server events until the listener unsubscribes', async () => {

@@ -53,7 +53,7 @@ export function createFakeQrScanner({permission = 'granted'} = {}) {
 }
 
 /** The dialog has the testID 'date-picker' and exposes its props. */
-export function createFakeDatePicker() {
+function createFakeDatePicker() {
   return {Dialog: props => <View testID="date-picker" {...props} />};
 }
 
@@ -66,7 +66,7 @@ export async function chooseDate(value) {
   );
 }
 
-export function createFakePaymentProvider() {
+function createFakePaymentProvider() {
   let resolveConfirmation = null;
   return {
     createIntent: jest.fn(async () => ({paymentRef: 'payment-1'})),

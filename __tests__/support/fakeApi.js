@@ -85,7 +85,10 @@ export const fakeApi = {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
     if (result instanceof ErrorResponse) {
-      throw new AxiosError('Request failed', null, config, null, {...result});
+      throw new AxiosError('Request failed', null, config, null, {
+        ...result,
+        config,
+      });
     }
     return {status: 200, data: result, headers: {}, config};
   },

@@ -1,6 +1,6 @@
 import {getInstantInHours} from './fixtures';
 
-export const EVENT_PAYLOAD = {
+const EVENT_PAYLOAD = {
   eventId: 'event-1',
   eventTitle: 'Twelve Dates',
   startsAt: '2027-07-01T18:30:00Z',

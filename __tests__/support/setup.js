@@ -1,24 +1,15 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import {format} from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  focusManager,
-  notifyManager,
-  onlineManager,
-} from '@tanstack/react-query';
-import {
-  act,
-  cleanupAsync,
-  configure,
-  screen,
-} from '@testing-library/react-native';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {cleanupAsync, configure, screen} from '@testing-library/react-native';
 import {setApiUrl} from '../../src/config/apiUrl';
 import {httpClient, setSessionToken} from '../../src/services/httpClient';
 import {setServerTime} from '../../src/services/serverClock';
 import {findUnlabelledControls} from './accessibility';
 import {fakeApi} from './fakeApi';
 import {fakeSocket} from './fakeSocket';
-import {clearQueryTimers} from './queryTimers';
+import {setFontScale} from './fontScale';
 
 jest.mock('socket.io-client', () => ({
   io: require('./fakeSocket').createFakeClientSocket,
@@ -26,23 +17,15 @@ jest.mock('socket.io-client', () => ({
 
 setApiUrl('https://api.wellmet.example');
 httpClient.defaults.adapter = fakeApi.handleRequest;
+// In fake time, and long enough for a screen's next poll.
 configure({asyncUtilTimeout: 10_000});
-// React Query notifies components from a timer, outside the test's own act() calls.
-notifyManager.setNotifyFunction(notify => act(notify));
-
-// These components update on their own timers, which a test cannot wrap in act().
-const TIMER_UPDATE_WARNING =
-  /^An update to (VirtualizedList|Animated\(\w+\)|Countdown) inside a test/;
 
 // `screen` is this placeholder object until a test renders.
 const emptyScreen = screen;
 let consoleMessages = [];
 
 function recordConsoleMessage(...parts) {
-  const message = format(...parts);
-  if (!TIMER_UPDATE_WARNING.test(message)) {
-    consoleMessages.push(message);
-  }
+  consoleMessages.push(format(...parts));
 }
 
 function isTreeMounted() {
@@ -54,6 +37,7 @@ beforeEach(async () => {
   fakeSocket.reset();
   focusManager.setFocused(true);
   onlineManager.setOnline(true);
+  setFontScale(1);
   setServerTime(Date.now());
   setSessionToken(null);
   await AsyncStorage.clear();
@@ -71,7 +55,7 @@ afterEach(async () => {
     ? findUnlabelledControls(screen.UNSAFE_root)
     : [];
   await cleanupAsync();
-  clearQueryTimers();
+  jest.clearAllTimers();
 
   expect({consoleMessages, unlabelledControls}).toEqual({
     consoleMessages: [],
