@@ -10,6 +10,7 @@ import {monitorConnectivity} from './src/services/connectivity';
 import {setUnauthenticatedHandler} from './src/services/httpClient';
 import {createQueryClient} from './src/services/queryClient';
 import {persistQueries} from './src/services/queryPersistence';
+import {restoreServerClock} from './src/services/serverClock';
 import {createStore, persistSlices} from './src/store';
 import {endSession, restoreSession} from './src/store/sessionThunks';
 import {navigationTheme} from './src/theme';
@@ -19,9 +20,11 @@ import {showInfoToast} from './src/utils/toast';
 function restoreSavedState({queryClient, store}) {
   const [stopSavingQueries, queriesRestored] = persistQueries(queryClient);
   // Saved data that cannot be read is discarded, and must not block the launch.
-  Promise.allSettled([queriesRestored, persistSlices(store)]).then(() =>
-    store.dispatch(restoreSession()),
-  );
+  Promise.allSettled([
+    queriesRestored,
+    persistSlices(store),
+    restoreServerClock(),
+  ]).then(() => store.dispatch(restoreSession()));
   return stopSavingQueries;
 }
 

@@ -41,7 +41,7 @@ function recordResponse(response) {
   onlineManager.setOnline(true);
   const serverTime = response.headers['x-server-time'];
   if (serverTime) {
-    setServerTime(Number(serverTime));
+    setServerTime(Number(serverTime), response.config.startTime);
   }
   return response;
 }
