@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {
   fetchMessagePage,
   fetchMessagesAfter,
@@ -18,7 +19,7 @@ import {
   invalidateChatSummaries,
 } from '../services/chatCache';
 import {getContiguousSequence, mergeMessages} from '../utils/messageHistory';
-import {useIsRealtimeConnected} from './useRealtime';
+import {useIsRealtimeConnected, useRealtimeEvent} from './useRealtime';
 
 /** The data is a MessageHistory. Messages never change, so a refetch requests only newer ones. */
 export function useHistoryQuery(matchId) {
@@ -73,6 +74,21 @@ export function useJoinChat(matchId) {
       );
     }
   }, [isConnected, matchId, queryClient]);
+}
+
+/** Have a screen reader speak each message that arrives while the chat is on screen. */
+export function useAnnounceMessages({id: matchId, otherUser}) {
+  const isScreenFocused = useIsFocused();
+
+  useRealtimeEvent('message', message => {
+    const isReceived =
+      message.matchId === matchId && message.senderId === otherUser.id;
+    if (isScreenFocused && isReceived) {
+      AccessibilityInfo.announceForAccessibility(
+        `${otherUser.firstName} wrote: ${message.text}`,
+      );
+    }
+  });
 }
 
 function useIsAppInForeground() {

@@ -10,6 +10,7 @@ import {
   removeBlockedChat,
   resendInterruptedMessages,
 } from '../store/chatThunks';
+import {pendingMessageRemoved} from '../store/unsentMessagesSlice';
 import {useIsRealtimeConnected, useRealtimeEvent} from './useRealtime';
 
 /** Apply the socket's chat events to the cache, whichever screen is open. */
@@ -24,6 +25,8 @@ export function useChatEvents() {
 
   useRealtimeEvent('message', message => {
     cacheMessage(queryClient, message);
+    // The echo of a sent message confirms it, even if its acknowledgement is lost.
+    dispatch(pendingMessageRemoved(message));
     invalidateChatSummaries(queryClient);
   });
   useRealtimeEvent('blocked', ({matchId}) =>

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {isOfflineError} from '../services/ApiError';
 import * as hostingApi from '../services/hostingApi';
 import {useInfiniteList} from './useInfiniteList';
 
@@ -21,10 +22,15 @@ export function useRefreshHosting() {
     });
 }
 
-/** Also refreshes after a refusal, which usually means that the screen was out of date. */
 function useHostingMutation(mutationFn) {
   const refreshHosting = useRefreshHosting();
-  return useMutation({mutationFn, onSettled: refreshHosting});
+  return useMutation({
+    mutationFn,
+    onSuccess: refreshHosting,
+    // A refusal usually means that the screen was out of date. Without a connection,
+    // the refresh would only delay the error by a second timeout.
+    onError: error => (isOfflineError(error) ? undefined : refreshHosting()),
+  });
 }
 
 /** @param {'current' | 'drafts' | 'past'} group */

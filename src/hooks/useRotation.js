@@ -1,53 +1,22 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  fetchRotation,
-  planRotation,
-  saveRotationProgress,
-} from '../services/rotationsApi';
+import {fetchRotation, planRotation} from '../services/rotationsApi';
 import {getServerTime} from '../services/serverClock';
 import {
-  rotationProgressSent,
   rotationRoundStarted,
   selectUnsentProgress,
 } from '../store/rotationProgressSlice';
+import {
+  cacheRotation,
+  getRotationKey,
+  sendUnsentProgress,
+} from '../store/rotationThunks';
 import {MINUTE_MS, SECOND_MS} from '../utils/duration';
 import {useHasPassed} from './useCountdown';
 import {useIsOffline} from './useIsOffline';
 
 const SYNC_INTERVAL_MS = 10 * SECOND_MS;
-// The user is no longer staff, the event has closed, or the round is no longer planned.
-const FINAL_STATUSES = [403, 404, 409];
-
-function getRotationKey(eventId) {
-  return ['rotation', eventId];
-}
-
-async function saveRotation(queryClient, rotation) {
-  const queryKey = getRotationKey(rotation.event.id);
-  // A poll that started earlier would restore the previous round or plan.
-  await queryClient.cancelQueries({queryKey});
-  queryClient.setQueryData(queryKey, rotation);
-}
-
-/** A thunk that reports the rounds started on this phone. It rejects if one is still unsent. */
-async function sendUnsentProgress(dispatch, getState, {queryClient}) {
-  const unsentProgress = selectUnsentProgress(getState());
-  for (const [eventId, progress] of Object.entries(unsentProgress)) {
-    try {
-      await saveRotation(
-        queryClient,
-        await saveRotationProgress(eventId, progress),
-      );
-    } catch (error) {
-      if (!FINAL_STATUSES.includes(error.status)) {
-        throw error;
-      }
-    }
-    dispatch(rotationProgressSent({eventId, progress}));
-  }
-}
 
 /** Polls, so that check-ins and rounds from other staff phones appear. */
 export function useRotation(eventId) {
@@ -65,10 +34,10 @@ export function usePlanRotation(eventId) {
   return useMutation({
     mutationFn: async settings => {
       // Otherwise the server would replan a round that started offline.
-      await dispatch(sendUnsentProgress);
+      await dispatch(sendUnsentProgress());
       return planRotation(eventId, settings);
     },
-    onSuccess: rotation => saveRotation(queryClient, rotation),
+    onSuccess: rotation => cacheRotation(queryClient, rotation),
   });
 }
 
@@ -110,7 +79,7 @@ export function useRotationSync() {
       return undefined;
     }
     // The interval retries a failure.
-    const sendProgress = () => dispatch(sendUnsentProgress).catch(() => {});
+    const sendProgress = () => dispatch(sendUnsentProgress()).catch(() => {});
     sendProgress();
     const timer = setInterval(sendProgress, SYNC_INTERVAL_MS);
     return () => clearInterval(timer);

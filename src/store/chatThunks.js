@@ -15,8 +15,6 @@ import {
   selectInterruptedMessages,
 } from './unsentMessagesSlice';
 
-const MATCH_STATE_ERROR_CODES = ['chat_blocked', 'chat_closed'];
-
 /** Send or retry `pendingMessage`. It stays queued until the server has stored it. */
 export function sendPendingMessage(pendingMessage) {
   return async (dispatch, getState, {queryClient}) => {
@@ -26,7 +24,9 @@ export function sendPendingMessage(pendingMessage) {
       dispatch(pendingMessageRemoved(pendingMessage));
     } catch (error) {
       dispatch(messageFailed({...pendingMessage, errorCode: error.code}));
-      if (MATCH_STATE_ERROR_CODES.includes(error.code)) {
+      if (error.code === 'chat_blocked') {
+        dispatch(removeBlockedChat(pendingMessage.matchId));
+      } else if (error.code === 'chat_closed') {
         queryClient.invalidateQueries({queryKey: MATCHES_KEY});
       }
     }

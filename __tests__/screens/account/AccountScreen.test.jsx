@@ -129,3 +129,15 @@ test('warns that signing out loses unsent check-ins', async () => {
 
   expect(await screen.findByText(/You'll lose 2 check-ins/)).toBeOnTheScreen();
 });
+
+test('warns that signing out loses unsent messages', async () => {
+  const unsentMessages = {
+    drafts: {},
+    queues: {'match-1': [{text: 'Saturday?', errorCode: 'offline'}]},
+  };
+  await renderScreen(<AccountScreen />, {state: {unsentMessages}});
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/You'll lose 1 message/)).toBeOnTheScreen();
+});

@@ -81,6 +81,17 @@ test('confirms with the current amounts after a refund deadline has passed', asy
   expect(await screen.findByText(/^You'll lose £22/)).toBeOnTheScreen();
 });
 
+test('promises no refund when the amounts cannot be refreshed', async () => {
+  await renderPreview({refundPence: 2200});
+  await screen.findByText('Your tickets');
+
+  fakeApi.mockRoute(ROUTE, buildErrorResponse(500, 'internal_error'));
+  await pressButton('Delete my account');
+
+  await screen.findByText(/went wrong/);
+  expect(screen.queryByText(/^We'll refund/)).toBeNull();
+});
+
 test('clears the phone after the deletion', async () => {
   fakeApi.mockRoute('DELETE /me');
   const {adapters} = await renderPreview();

@@ -1,6 +1,8 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {setServerTime} from '../../../src/services/serverClock';
+import {DAY_MS} from '../../../src/utils/duration';
 import {
   buildErrorResponse,
   buildPage,
@@ -48,6 +50,24 @@ test('shows one date pill for each day', async () => {
     'Yesterday',
     'Thu 11 Feb',
   ]);
+});
+
+test('relabels the date pill of a chat that was left open overnight', async () => {
+  await renderLoadedChat();
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+
+  expect(await screen.findByText('Yesterday')).toBeVisible();
+});
+
+test('announces a received message to a screen reader', async () => {
+  await renderLoadedChat();
+
+  await fakeSocket.emitServerEvent('message', buildMessage(2, {text: 'Hi'}));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Tom wrote: Hi',
+  );
 });
 
 test('loads earlier messages at the top of the list', async () => {

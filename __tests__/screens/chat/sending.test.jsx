@@ -142,3 +142,26 @@ test.each([
 
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
+
+test('does not resend a message whose echo arrived without its acknowledgement', async () => {
+  fakeSocket.mockAck('message', PENDING_RESPONSE);
+  await renderLoadedChat();
+  await sendMessage('Saturday?');
+  const [payload] = fakeSocket.getSentPayloads('message');
+  await fakeSocket.emitServerEvent('message', buildSuccessAck(payload).message);
+
+  await fakeSocket.dropConnection();
+  await fakeSocket.restoreConnection();
+
+  expect(fakeSocket.getSentPayloads('message')).toHaveLength(1);
+});
+
+test('keeps no text of a chat that was blocked while the phone was offline', async () => {
+  mockRefusal('chat_blocked');
+  const {store} = await renderLoadedChat();
+
+  await sendMessage('Saturday?');
+
+  await screen.findByText('This match is no longer available');
+  expect(store.getState().unsentMessages).toEqual({drafts: {}, queues: {}});
+});

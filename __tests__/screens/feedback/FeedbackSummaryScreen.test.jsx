@@ -70,18 +70,21 @@ test('shows the share of attendees with a match', async () => {
   expect(await screen.findByLabelText('Got a match: 75%')).toBeOnTheScreen();
 });
 
-test('shows no match figures while the round is open', async () => {
-  fakeApi.mockRoute(ROUND_ROUTE, {
-    ...matchingRound,
-    state: 'open',
-    matchCount: null,
-    matchedAttendeeCount: null,
-  });
+test.each(['open', 'closed'])(
+  'shows no match figures while the round is %s and matching has not run',
+  async state => {
+    fakeApi.mockRoute(ROUND_ROUTE, {
+      ...matchingRound,
+      state,
+      matchCount: null,
+      matchedAttendeeCount: null,
+    });
 
-  await renderSummary();
+    await renderSummary();
 
-  expect(await screen.findByLabelText('Got a match: –')).toBeOnTheScreen();
-});
+    expect(await screen.findByLabelText('Got a match: –')).toBeOnTheScreen();
+  },
+);
 
 test('explains an event without feedback', async () => {
   fakeApi.mockRoute(SUMMARY_ROUTE, {

@@ -10,6 +10,7 @@ import {
   goOffline,
   pressButton,
   renderScreen,
+  setFontScale,
 } from '../../support';
 import {buildCandidate, buildPicks} from '../../support/matchingFixtures';
 
@@ -50,6 +51,14 @@ test('shows a badge number on its tile', async () => {
   await renderGrid();
 
   expect(getTile('Tom')).toHaveTextContent(/Badge 4/);
+});
+
+test('has one column at 200% text size', async () => {
+  setFontScale(2);
+
+  await renderGrid();
+
+  expect(screen.UNSAFE_getByType(FlatList).props.numColumns).toBe(1);
 });
 
 test('shows the candidates of every page', async () => {

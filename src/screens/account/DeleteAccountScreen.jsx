@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {
   Button,
+  ErrorText,
   Footer,
   MutationDialog,
   NoticeCard,
@@ -10,6 +11,7 @@ import {
   ScrollContent,
 } from '../../components';
 import {useDeleteAccount, useDeletionPreview} from '../../hooks/useAccount';
+import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {formatAmount} from '../../utils/price';
 import DeletionConsequences from './DeletionConsequences';
 
@@ -25,19 +27,21 @@ function describeDeletion({refundPence, forfeitPence}) {
     .join(' ');
 }
 
-function DeletionContent({preview, onRefresh}) {
+function DeletionContent({query}) {
+  const preview = query.data;
+  const errorMessage = useMutationErrorMessage(query.error);
   const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  // A refund deadline can pass while this screen is open.
+  // A refund deadline can pass while this screen is open, so only fresh amounts are confirmed.
   async function openConfirmation() {
-    await onRefresh();
-    setIsConfirming(true);
+    const {isSuccess} = await query.refetch();
+    setIsConfirming(isSuccess);
   }
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={query.refetch}>
         {preview.isLastStaff ? (
           <NoticeCard
             icon="clipboard"
@@ -55,10 +59,12 @@ function DeletionContent({preview, onRefresh}) {
         <DeletionConsequences preview={preview} />
       </ScrollContent>
       <Footer>
+        <ErrorText message={errorMessage} />
         <Button
           label="Delete my account"
           variant="destructive"
           isDisabled={preview.isLastStaff}
+          isLoading={query.isFetching}
           onPress={openConfirmation}
         />
       </Footer>
@@ -83,9 +89,7 @@ export default function DeleteAccountScreen() {
   return (
     <Screen header={<PatternHeader title="Delete account" />}>
       <QueryState query={query}>
-        {preview => (
-          <DeletionContent preview={preview} onRefresh={query.refetch} />
-        )}
+        {() => <DeletionContent query={query} />}
       </QueryState>
     </Screen>
   );

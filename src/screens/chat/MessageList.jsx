@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Button, Spinner} from '../../components';
 import {
+  useAnnounceMessages,
   useJoinChat,
   useLoadOlderMessages,
   useMarkChatRead,
@@ -41,6 +42,7 @@ export default function MessageList({match, history, pendingMessages}) {
   );
 
   useJoinChat(match.id);
+  useAnnounceMessages(match);
   useMarkChatRead(match.id, lastReceivedMessage?.sequence ?? 0);
 
   function handleEndReached() {
@@ -81,6 +83,8 @@ export default function MessageList({match, history, pendingMessages}) {
       initialNumToRender={14}
       windowSize={9}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
+      // Android cannot select text in a list that detaches its clipped rows.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={handleEndReached}

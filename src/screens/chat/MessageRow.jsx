@@ -1,22 +1,12 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Chip} from '../../components';
-import {getServerTime} from '../../services/serverClock';
+import {AppText} from '../../components';
 import {colors, radii, shadows, spacing} from '../../theme';
-import {formatDate, formatTime, toZonedMoment} from '../../utils/dateTime';
+import {formatTime} from '../../utils/dateTime';
+import DayChip from './DayChip';
 import FailedMessageActions from './FailedMessageActions';
 
 const TAIL_RADIUS = 5;
-
-function formatDayLabel(instant) {
-  const now = toZonedMoment(getServerTime());
-  if (now.isSame(instant, 'day')) {
-    return 'Today';
-  }
-  return now.subtract(1, 'day').isSame(instant, 'day')
-    ? 'Yesterday'
-    : formatDate(instant);
-}
 
 function getStatusText({message, isOwn, isPending}) {
   if (isPending) {
@@ -30,9 +20,7 @@ function MessageRow({message, isOwn, isPending, isFirstOfDay}) {
   const statusText = getStatusText({message, isOwn, isPending});
   return (
     <View style={styles.row}>
-      {isFirstOfDay && (
-        <Chip label={formatDayLabel(message.createdAt)} style={styles.day} />
-      )}
+      {isFirstOfDay && <DayChip instant={message.createdAt} />}
       <View
         accessible
         aria-label={`${isOwn ? 'You' : 'They'} wrote: ${
@@ -63,11 +51,6 @@ export default memo(MessageRow);
 
 const styles = StyleSheet.create({
   row: {paddingTop: spacing.sm},
-  day: {
-    alignSelf: 'center',
-    marginVertical: spacing.sm,
-    backgroundColor: colors.divider,
-  },
   bubble: {
     maxWidth: '82%',
     paddingHorizontal: 14,

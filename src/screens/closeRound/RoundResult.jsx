@@ -1,17 +1,9 @@
-import {StyleSheet} from 'react-native';
-import {Card, EmptyState, StatFigure} from '../../components';
-import {spacing} from '../../theme';
+import {EmptyState} from '../../components';
 import {formatDateTime} from '../../utils/dateTime';
+import RoundTotals from '../feedback/RoundTotals';
 
 export default function RoundResult({matchingRound}) {
-  const {
-    event,
-    closesAt,
-    submittedCount,
-    checkedInCount,
-    matchCount,
-    matchedAttendeeCount,
-  } = matchingRound;
+  const {event, closesAt} = matchingRound;
 
   if (event.status !== 'completed') {
     return (
@@ -26,18 +18,7 @@ export default function RoundResult({matchingRound}) {
 
   return (
     <>
-      <Card style={styles.totals}>
-        <StatFigure
-          value={`${submittedCount}/${checkedInCount}`}
-          label="Submitted"
-        />
-        <StatFigure
-          value={matchCount}
-          label={matchCount === 1 ? 'Match' : 'Matches'}
-          color="match"
-        />
-        <StatFigure value={matchedAttendeeCount} label="Guests matched" />
-      </Card>
+      <RoundTotals matchingRound={matchingRound} />
       <EmptyState
         icon="heart-outline"
         badgeIcon="checkmark"
@@ -51,7 +32,3 @@ export default function RoundResult({matchingRound}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: {flexDirection: 'row', gap: spacing.xs},
-});

@@ -4,19 +4,15 @@ import {spacing} from '../../theme';
 import {formatPercentage} from './percentage';
 
 export default function RoundTotals({matchingRound}) {
-  const {
-    state,
-    checkedInCount,
-    submittedCount,
-    matchCount,
-    matchedAttendeeCount,
-  } = matchingRound;
-  const isClosed = state === 'closed';
+  const {checkedInCount, submittedCount, matchCount, matchedAttendeeCount} =
+    matchingRound;
+  // Matching runs shortly after the deadline, so a closed round can still lack its totals.
+  const hasResults = matchCount !== null;
   return (
     <Card style={styles.card}>
       <View style={styles.figures}>
         <StatFigure
-          label="Sent picks"
+          label="Submitted"
           value={`${submittedCount}/${checkedInCount}`}
         />
         <StatFigure
@@ -26,13 +22,13 @@ export default function RoundTotals({matchingRound}) {
         <StatFigure
           label="Got a match"
           value={
-            isClosed
+            hasResults
               ? formatPercentage(matchedAttendeeCount, checkedInCount)
               : '–'
           }
         />
       </View>
-      {!isClosed && (
+      {!hasResults && (
         <AppText variant="caption" color="textSecondary" align="center">
           Matches are counted when the round closes.
         </AppText>

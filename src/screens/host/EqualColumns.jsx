@@ -1,12 +1,15 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {spacing} from '../../theme';
 
+/** With large text, the columns become rows. */
 export default function EqualColumns({children}) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={styles.column}>
+        <View key={child.key} style={!isLargeText && styles.column}>
           {child}
         </View>
       ))}
@@ -16,5 +19,6 @@ export default function EqualColumns({children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
+  stack: {gap: spacing.sm},
   column: {flex: 1},
 });

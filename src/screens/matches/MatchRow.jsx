@@ -8,6 +8,7 @@ import {
   PressableScale,
 } from '../../components';
 import {getRemainingMs, useCountdown} from '../../hooks/useCountdown';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useIsChatClosed} from '../../hooks/useMatches';
 import {spacing} from '../../theme';
 import {DAY_MS, formatTimeLeft} from '../../utils/duration';
@@ -40,6 +41,7 @@ export default function MatchRow({match}) {
   const navigation = useNavigation();
   const {otherUser, unreadCount} = match;
   const isClosed = useIsChatClosed(match);
+  const isLargeText = useIsLargeText();
   const expiryChipProps = useExpiryChipProps(match, isClosed);
   const previewText = getPreviewText(match, isClosed);
   const hasUnread = unreadCount > 0;
@@ -75,8 +77,9 @@ export default function MatchRow({match}) {
           numberOfLines={1}>
           {previewText}
         </AppText>
+        {isLargeText && <Chip {...expiryChipProps} />}
       </View>
-      <Chip {...expiryChipProps} style={styles.expiry} />
+      {!isLargeText && <Chip {...expiryChipProps} style={styles.expiry} />}
     </PressableScale>
   );
 }

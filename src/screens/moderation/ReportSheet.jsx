@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {Keyboard} from 'react-native';
 import {BottomSheet, Button, ErrorText} from '../../components';
 import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {useCreateReport} from '../../hooks/useReports';
@@ -37,6 +38,12 @@ export default function ReportSheet({
     onReported();
   }
 
+  function submitForm() {
+    // With the keyboard open, the error for a missing reason is scrolled out of view.
+    Keyboard.dismiss();
+    return formRef.current.submitForm();
+  }
+
   // The sheet stays open during the request, so that a failure is seen.
   function handleClose() {
     if (!createReport.isPending) {
@@ -58,7 +65,7 @@ export default function ReportSheet({
             label="Report and block"
             variant="destructive"
             isLoading={createReport.isPending}
-            onPress={() => formRef.current.submitForm()}
+            onPress={submitForm}
           />
         </>
       }>

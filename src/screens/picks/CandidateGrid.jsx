@@ -1,16 +1,18 @@
 import {useCallback, useState} from 'react';
 import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {selectGeneralNote} from '../../store/privateNotesSlice';
 import ReportSheet from '../moderation/ReportSheet';
 import CandidateTile from './CandidateTile';
 import GeneralNoteCard from './GeneralNoteCard';
-import {COLUMN_COUNT, gridStyles} from './gridStyles';
+import {gridStyles} from './gridStyles';
 
 /** Each tile subscribes to its own draft pick, so a toggle does not re-render the grid. */
 export default function CandidateGrid({picks, onRefresh}) {
   const eventId = picks.event.id;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const refreshControl = useRefreshControl(onRefresh);
   const generalNote = useSelector(state =>
     selectGeneralNote(state, eventId),
@@ -32,8 +34,10 @@ export default function CandidateGrid({picks, onRefresh}) {
   return (
     <>
       <FlatList
+        // FlatList cannot change numColumns while it is mounted.
+        key={columnCount}
         data={picks.candidates}
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         initialNumToRender={3}
         windowSize={7}
         refreshControl={refreshControl}
@@ -50,6 +54,7 @@ export default function CandidateGrid({picks, onRefresh}) {
             candidate={candidate}
             isSubmitted={submittedIds.has(candidate.id)}
             onReport={openReport}
+            style={columnCount === 1 ? gridStyles.fullRow : gridStyles.cell}
           />
         )}
       />

@@ -6,7 +6,7 @@ import {pickChanged, selectPickDraft} from '../../store/pickDraftsSlice';
 import {selectPersonNote} from '../../store/privateNotesSlice';
 import {colors, sizes, spacing} from '../../theme';
 import CandidateNote from './CandidateNote';
-import {CELL_PADDING, gridStyles} from './gridStyles';
+import {CELL_PADDING} from './gridStyles';
 import HeartIndicator from './HeartIndicator';
 
 const PICK_LABEL = "Yes, I'd like to see them again";
@@ -23,7 +23,7 @@ function getAccessibleName({firstName, badgeNumber}, note) {
     .join('. ');
 }
 
-function CandidateTile({eventId, candidate, isSubmitted, onReport}) {
+function CandidateTile({eventId, candidate, isSubmitted, onReport, style}) {
   const {id: userId, firstName, photoUrl, badgeNumber} = candidate;
   const dispatch = useDispatch();
   const isPicked = useSelector(
@@ -32,7 +32,7 @@ function CandidateTile({eventId, candidate, isSubmitted, onReport}) {
   const note = useSelector(state => selectPersonNote(state, eventId, userId));
 
   return (
-    <View style={gridStyles.cell}>
+    <View style={style}>
       <Card
         role="checkbox"
         aria-checked={isPicked}
