@@ -42,6 +42,19 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js'},
     {name: 'screenshots', testDir: 'e2e/scenes', testMatch: '*.scenes.js'},
+    {
+      name: 'gallery',
+      testDir: 'e2e/gallery',
+      testMatch: '*.gallery.js',
+      use: {deviceScaleFactor: 2},
+    },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.bench.js',
+      timeout: 600_000,
+      use: {actionTimeout: 60_000},
+    },
   ],
   webServer: [
     {

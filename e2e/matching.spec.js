@@ -60,7 +60,7 @@ test('acceptance check 9: closing the round matches only mutual picks', async ({
   await expect(page.getByText('3 of 3')).toBeVisible();
   await app.pressButton('Close round now');
   await app.pressButton('Close and match');
-  await expect(page.getByLabel('Match: 1')).toBeVisible();
+  await expect(page.getByLabel('Match: 1', {exact: true})).toBeVisible();
 
   await app.signIn(userA.email);
   await app.openTab('Matches');

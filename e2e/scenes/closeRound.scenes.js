@@ -54,7 +54,7 @@ scene('closed', async ({app, page, server, capture}) => {
   await openRound({app, server});
   await app.pressButton('Close round now');
   await app.pressButton('Close and match');
-  await capture(page.getByLabel('Match: 1'));
+  await capture(page.getByLabel('Match: 1', {exact: true}));
 });
 
 scene('not open with the longest title', async ({app, server, capture}) => {

@@ -60,6 +60,12 @@ export class ServerDriver {
     return this.sendRequest('POST /dev/clock', {body: {advanceSeconds}});
   }
 
+  async advanceClockTo(instant) {
+    const {now} = await this.advanceClock({});
+    const remainingMs = Date.parse(instant) - Date.parse(now);
+    return this.advanceClock({seconds: remainingMs / 1000});
+  }
+
   runJobs() {
     return this.sendRequest('POST /dev/jobs');
   }

@@ -1,4 +1,4 @@
-export const ATTENDEE_PROFILES = [
+const ATTENDEE_PROFILES = [
   {firstName: 'Maya', gender: 'woman', age: 29},
   {firstName: 'Tom', gender: 'man', age: 31},
   {firstName: 'Priya', gender: 'woman', age: 27},

@@ -4,6 +4,14 @@ import {ServerDriver} from './ServerDriver';
 
 export {expect};
 
+async function provideExtraApp({browser, server, baseURL}, provideFixture) {
+  const context = await browser.newContext();
+  const app = new AppDriver(await context.newPage(), server, baseURL);
+  await provideFixture(app);
+  await context.close();
+  expect(app.uncaughtErrors).toEqual([]);
+}
+
 /** Each test starts with an empty database, and fails on an uncaught error in the app. */
 export const test = baseTest.extend({
   apiUrl: ['', {option: true}],
@@ -21,12 +29,7 @@ export const test = baseTest.extend({
     expect(app.uncaughtErrors).toEqual([]);
   },
 
-  /** A second phone. Its page is `otherApp.page`. */
-  otherApp: async ({browser, server, baseURL}, provideFixture) => {
-    const context = await browser.newContext();
-    const app = new AppDriver(await context.newPage(), server, baseURL);
-    await provideFixture(app);
-    await context.close();
-    expect(app.uncaughtErrors).toEqual([]);
-  },
+  /** A second and a third phone. Each has its own `page`. */
+  otherApp: provideExtraApp,
+  staffApp: provideExtraApp,
 });
