@@ -3,6 +3,7 @@
 MALFORMED_INPUT_COUNT is the number of values to try in each input.
 """
 
+import json
 import os
 from dataclasses import replace
 from functools import partial
@@ -12,6 +13,7 @@ import pytest
 from hypothesis import strategies
 
 from dev.examples import CATALOGUE
+from dev.processor.callbacks import sign_event
 from tests.support.live_server import TIMEOUT_SECONDS
 from tests.support.malformed_images import UPLOADS
 from tests.support.malformed_values import JSON_VALUES, generate_values, resolve_schema
@@ -26,17 +28,15 @@ PROPERTY_SETTINGS = hypothesis.settings(
     phases=[hypothesis.Phase.generate],
     suppress_health_check=list(hypothesis.HealthCheck),
 )
+# It reads raw bytes, so it declares no body.
+[CALLBACK_OPERATION] = [item for item in OPERATIONS if item.path == "/payments/confirm"]
+BODY_OPERATIONS = [item for item in OPERATIONS if "requestBody" in item.definition]
 SERVER_ERROR_CODES = {"internal_error", "service_unavailable"}
 SOCKET_REQUEST_TYPES = {"join": JoinRequest, "message": MessageRequest}
 WHOLE_BODIES = JSON_VALUES | strategies.binary()
 HEADER_VALUES = strategies.builds(
     bytes.__add__, strategies.sampled_from([b"Bearer ", b"t=1,v1=", b""]), strategies.binary()
 )
-
-
-def has_body(operation):
-    # The callback route reads raw bytes, so it declares no body.
-    return "requestBody" in operation.definition or operation.path == "/payments/confirm"
 
 
 def list_body_inputs(schema):
@@ -113,13 +113,32 @@ async def test_malformed_header_gives_no_server_error(send_changed_example, oper
     assert not response.is_server_error
 
 
-@pytest.mark.parametrize("operation", list(filter(has_body, OPERATIONS)), ids=str)
+@pytest.mark.parametrize("operation", [*BODY_OPERATIONS, CALLBACK_OPERATION], ids=str)
 @PROPERTY_SETTINGS
 @hypothesis.given(body=WHOLE_BODIES)
 async def test_malformed_body_gives_no_server_error(send_changed_example, operation, body):
     response = await send_changed_example(partial(replace, body=body))
 
     assert not response.is_server_error
+
+
+@pytest.mark.parametrize("operation", [CALLBACK_OPERATION], ids=str)
+@PROPERTY_SETTINGS
+@hypothesis.given(value=JSON_VALUES)
+async def test_malformed_signed_callback_gives_no_server_error(
+    send_changed_example, settings, operation, value
+):
+    def change_and_sign(example, name):
+        event = json.loads(example.body)
+        parent = event if name in event else event["data"]["object"]
+        parent[name] = value
+        body, headers = sign_event(event, settings.stripe_webhook_secret.get_secret_value())
+        return replace(example, body=body.encode(), headers=headers)
+
+    for name in ("type", "data", "id", "payment_intent", "amount_total", "currency"):
+        response = await send_changed_example(partial(change_and_sign, name=name))
+
+        assert not response.is_server_error, name
 
 
 @pytest.fixture

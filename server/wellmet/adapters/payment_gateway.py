@@ -1,11 +1,17 @@
 """What the server needs from a card processor, in terms that name no vendor."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
-from typing import Protocol
+from typing import Annotated, Protocol
 from uuid import UUID
 
+from pydantic import Field
+from pydantic.dataclasses import dataclass
+
 from wellmet.core.errors import DomainError
+from wellmet.core.schemas import Text
+
+# An id or code from the processor, bounded so that PostgreSQL can store and index it.
+ProcessorText = Annotated[Text, Field(max_length=255)]
 
 
 class ProcessorUnavailableError(DomainError):
@@ -18,6 +24,11 @@ class ProcessorUnavailableError(DomainError):
 class InvalidCallbackError(DomainError):
     status_code = 400
     code = "invalid_signature"
+
+
+class MalformedCallbackError(DomainError):
+    status_code = 400
+    code = "bad_request"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,21 +44,21 @@ class CheckoutRequest:
 
 @dataclass(frozen=True, kw_only=True)
 class OpenCheckout:
-    payment_ref: str
+    payment_ref: ProcessorText
     checkout_url: str
 
 
 @dataclass(frozen=True, kw_only=True)
 class PaidCheckout:
-    payment_ref: str
-    charge_ref: str
-    amount_pence: int
-    currency: str
+    payment_ref: ProcessorText
+    charge_ref: ProcessorText
+    amount_pence: Annotated[int, Field(ge=0, lt=2**31)]
+    currency: ProcessorText
 
 
 @dataclass(frozen=True, kw_only=True)
 class ExpiredCheckout:
-    payment_ref: str
+    payment_ref: ProcessorText
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,20 +70,20 @@ class DeclinedPayment:
 class RefundedCharge:
     """The processor has accepted refunds for the charge's whole amount."""
 
-    charge_ref: str
+    charge_ref: ProcessorText
 
 
 @dataclass(frozen=True, kw_only=True)
 class FailedRefund:
-    charge_ref: str
+    charge_ref: ProcessorText
     # None if the processor refused to create the refund.
-    refund_ref: str | None
-    reason: str
+    refund_ref: ProcessorText | None
+    reason: ProcessorText
 
 
 @dataclass(frozen=True, kw_only=True)
 class DisputedCharge:
-    charge_ref: str
+    charge_ref: ProcessorText
 
 
 type Checkout = OpenCheckout | PaidCheckout | ExpiredCheckout

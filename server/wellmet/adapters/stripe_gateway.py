@@ -17,6 +17,7 @@ from wellmet.adapters.payment_gateway import (
     CheckoutRequest,
     FailedRefund,
     InvalidCallbackError,
+    MalformedCallbackError,
     OpenCheckout,
     ProcessorUnavailableError,
     RefundedCharge,
@@ -145,4 +146,7 @@ class StripeGateway:
         # A body that is not UTF-8 raises ValueError, and a signature that is not ASCII TypeError.
         except (stripe.SignatureVerificationError, ValueError, TypeError) as error:
             raise InvalidCallbackError("Stripe-Signature is missing, wrong or too old") from error
-        return convert_event(event)
+        try:
+            return convert_event(event)
+        except (AttributeError, KeyError, TypeError, ValueError) as error:
+            raise MalformedCallbackError("the event has a missing or invalid field") from error
