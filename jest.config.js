@@ -34,6 +34,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first test of a file also transforms React Native's lazily loaded modules.
-  testTimeout: 60_000,
+  // With an empty cache, the first test also transforms React Native. A wait that fails
+  // does so in fake time, long before this.
+  testTimeout: 180_000,
 };

@@ -98,7 +98,9 @@ test('reuses the idempotency key of a scan whose response was lost', async () =>
   fakeApi.mockRoute(CHECK_IN_ROUTE, CHECKED_IN_ENTRY);
   goOnline();
 
-  await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/waiting/)).not.toBeOnTheScreen(),
+  );
   const [firstRequest, retryRequest] = fakeApi.getRequests(CHECK_IN_ROUTE);
   expect(retryRequest.body.idempotencyKey).toBe(
     firstRequest.body.idempotencyKey,

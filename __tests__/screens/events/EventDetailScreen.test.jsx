@@ -217,7 +217,9 @@ test('the offline error from Buy clears when the connection returns', async () =
 
   goOnline();
 
-  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen(),
+  );
 });
 
 test('shares a link to the public page', async () => {

@@ -107,7 +107,7 @@ test('keeps the note when it is closed and opened again', async () => {
   await waitFor(() =>
     expect(
       screen.queryByText('Report Tom', {includeHiddenElements: true}),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   );
 
   await pressButton('Open');
