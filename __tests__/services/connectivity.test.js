@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {monitorConnectivity} from '../../src/services/connectivity';
+import {httpClient} from '../../src/services/httpClient';
 import {fakeApi, NETWORK_FAILURE} from '../support/fakeApi';
 
 let stopMonitoring;
@@ -20,6 +21,17 @@ test('losing the network means offline', () => {
 
   notifyNetworkChange({isConnected: false});
 
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+test('a late response does not hide the loss of the network', async () => {
+  const [notifyNetworkChange] = NetInfo.addEventListener.mock.lastCall;
+  fakeApi.mockRoute('GET /health', NETWORK_FAILURE);
+  fakeApi.mockRoute('GET /me', () => notifyNetworkChange({isConnected: false}));
+
+  await httpClient.get('/me');
+
+  await jest.advanceTimersByTimeAsync(0);
   expect(onlineManager.isOnline()).toBe(false);
 });
 

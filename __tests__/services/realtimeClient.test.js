@@ -43,6 +43,18 @@ test('an event is rejected, not buffered, while disconnected', async () => {
   expect(fakeSocket.getSentPayloads('message')).toEqual([]);
 });
 
+test('reconnects after an acknowledgement times out', async () => {
+  const handleConnect = jest.fn();
+  subscribeToEvent('connect', handleConnect);
+  fakeSocket.mockAck('message', () => {
+    throw new Error('operation has timed out');
+  });
+
+  await emitWithAck('message', {}).catch(() => {});
+
+  expect(handleConnect).toHaveBeenCalled();
+});
+
 test('reconnects after the server ends the connection', async () => {
   await fakeSocket.dropConnection('io server disconnect');
 

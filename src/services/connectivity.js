@@ -7,18 +7,26 @@ const MIN_PROBE_DELAY_MS = 3000;
 const MAX_PROBE_DELAY_MS = 20_000;
 const PROBE_BACKOFF_FACTOR = 1.25;
 
+let hasNetwork = true;
+
+function probeServer() {
+  // httpClient reports the outcome to onlineManager.
+  httpClient.get('/health').catch(() => {});
+}
+
 function probeServerIfOffline() {
   if (!onlineManager.isOnline() && focusManager.isFocused()) {
-    // httpClient reports the outcome to onlineManager.
-    httpClient.get('/health').catch(() => {});
+    probeServer();
   }
 }
 
 function handleNetworkChange({isConnected}) {
-  if (isConnected === false) {
-    onlineManager.setOnline(false);
-  } else {
+  // isConnected is null while the state is unknown.
+  hasNetwork = isConnected !== false;
+  if (hasNetwork) {
     probeServerIfOffline();
+  } else {
+    onlineManager.setOnline(false);
   }
 }
 
@@ -48,6 +56,9 @@ function startProbing() {
     clearTimeout(probeTimer);
     if (!isOnline) {
       scheduleProbe(MIN_PROBE_DELAY_MS);
+    } else if (!hasNetwork) {
+      // The response that reported "online" may predate the loss of the network.
+      probeServer();
     }
   }
 
@@ -82,5 +93,6 @@ export function monitorConnectivity() {
     unsubscribeFromNetwork();
     appStateSubscription.remove();
     stopProbing();
+    hasNetwork = true;
   };
 }

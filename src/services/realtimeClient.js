@@ -112,6 +112,10 @@ export async function emitWithAck(eventName, payload) {
   try {
     ack = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(eventName, payload);
   } catch {
+    // A connection that died during sleep counts as connected until its heartbeat fails.
+    if (isSocketConnected()) {
+      socket.disconnect().connect();
+    }
     throw createOfflineError(`No acknowledgement for event=${eventName}`);
   }
   if (!ack.ok) {
