@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {openRoute} from '../../src/navigation/navigationRef';
 import {
   buildErrorResponse,
@@ -148,3 +149,14 @@ describe('a demoted staff member', () => {
     );
   });
 });
+
+if (Platform.OS === 'android') {
+  test('the system Back button asks before it leaves profile setup', async () => {
+    await renderApp({user: buildNewUser()});
+    await screen.findByLabelText('First name');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByText('Sign out?')).toBeOnTheScreen();
+  });
+}

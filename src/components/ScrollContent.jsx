@@ -16,12 +16,13 @@ export default function ScrollContent({
   const scrollViewRef = ref ?? defaultRef;
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
-  useScrollToFocusedInput(scrollViewRef);
+  const handleLayout = useScrollToFocusedInput(scrollViewRef);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, {paddingBottom}, contentStyle]}
       {...scrollViewProps}

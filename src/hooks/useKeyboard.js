@@ -25,19 +25,32 @@ export function useIsKeyboardVisible() {
   return isVisible;
 }
 
-/** Scrolls to the focused input when the keyboard opens, if it is inside `scrollViewRef`. */
+function scrollToFocusedInput(scrollView) {
+  if (!Keyboard.isVisible()) {
+    return;
+  }
+  const input = TextInput.State.currentlyFocusedInput();
+  const contentView = scrollView?.getInnerViewRef();
+  if (input && contentView?.contains(input)) {
+    input.measureLayout(contentView, (left, top) =>
+      scrollView.scrollTo({y: Math.max(0, top - FOCUSED_INPUT_TOP_MARGIN)}),
+    );
+  }
+}
+
+/**
+ * Keeps a focused input inside `scrollViewRef` above the keyboard.
+ *
+ * @returns {() => void} the scroll view's `onLayout` handler. Android shrinks the view after
+ *   keyboardDidShow, and until then it cannot scroll far enough to reveal its last field.
+ */
 export function useScrollToFocusedInput(scrollViewRef) {
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      const scrollView = scrollViewRef.current;
-      const contentView = scrollView?.getInnerViewRef();
-      if (input && contentView?.contains(input)) {
-        input.measureLayout(contentView, (left, top) =>
-          scrollView.scrollTo({y: Math.max(0, top - FOCUSED_INPUT_TOP_MARGIN)}),
-        );
-      }
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToFocusedInput(scrollViewRef.current),
+    );
     return () => subscription.remove();
   }, [scrollViewRef]);
+
+  return () => scrollToFocusedInput(scrollViewRef.current);
 }

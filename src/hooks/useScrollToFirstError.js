@@ -1,5 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {Keyboard} from 'react-native';
 import {spacing} from '../theme';
 
 /**
@@ -16,9 +17,14 @@ export function useScrollToFirstError(scrollViewRef) {
     const invalidName = [...fieldViews.current.keys()].find(
       name => errors[name],
     );
+    if (!invalidName) {
+      return;
+    }
+    // An open keyboard would scroll back to its own field.
+    Keyboard.dismiss();
     fieldViews.current
       .get(invalidName)
-      ?.measureLayout(scrollView.getInnerViewRef(), (left, top) =>
+      .measureLayout(scrollView.getInnerViewRef(), (left, top) =>
         scrollView.scrollTo({y: Math.max(0, top - spacing.md)}),
       );
   });

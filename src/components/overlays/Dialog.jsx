@@ -1,9 +1,10 @@
-import {Animated, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {interpolateProgress} from '../../hooks/useTransitionValue';
 import {colors, radii, shadows, spacing} from '../../theme';
 import AppText from '../AppText';
 import IconDisc from '../IconDisc';
+import ScrollContent from '../ScrollContent';
 import Overlay from './Overlay';
 
 export default function Dialog({
@@ -31,11 +32,10 @@ export default function Dialog({
               transform: [{scale: interpolateProgress(progress, 0.92, 1)}],
             },
           ]}>
-          <ScrollView
+          <ScrollContent
             alwaysBounceVertical={false}
             style={styles.scrollView}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+            contentStyle={styles.content}>
             <IconDisc icon={icon} tone={tone} size={68} style={styles.icon} />
             <AppText role="heading" variant="title" align="center">
               {title}
@@ -46,7 +46,7 @@ export default function Dialog({
               </AppText>
             ) : null}
             {children}
-          </ScrollView>
+          </ScrollContent>
           <View style={styles.actions}>{actions}</View>
         </Animated.View>
       )}
@@ -66,7 +66,12 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   scrollView: {flexGrow: 0},
-  content: {gap: spacing.sm, paddingHorizontal: spacing.xl},
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   icon: {alignSelf: 'center', marginBottom: spacing.xs},
   actions: {
     gap: spacing.sm,

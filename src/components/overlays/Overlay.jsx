@@ -2,14 +2,13 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import {Portal} from 'react-native-paper';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useTransitionValue} from '../../hooks/useTransitionValue';
 import {colors, durations} from '../../theme';
 import {useHiddenBackground} from './OverlayBackground';
@@ -32,31 +31,16 @@ function useIsMounted(isVisible) {
   return isMounted;
 }
 
-/** Calls `onClose` on Android Back, and when another screen covers the owning screen. */
-function useCloseRequests(isVisible, onClose) {
+/** Calls `onClose` when another screen covers the owning screen. */
+function useCloseOnBlur(onClose, isVisible) {
   const navigation = useContext(NavigationContext);
-  const requestClose = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const handleBlur = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isVisible) {
       return undefined;
     }
-    const removeBlurListener = navigation?.addListener('blur', () =>
-      requestClose(),
-    );
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () =>
-            requestClose(),
-          )
-        : null;
-    return () => {
-      removeBlurListener?.();
-      backSubscription?.remove();
-    };
+    return navigation?.addListener('blur', () => handleBlur());
   }, [isVisible, navigation]);
 }
 
@@ -67,7 +51,8 @@ function useCloseRequests(isVisible, onClose) {
 export default function Overlay({isVisible, onClose, style, children}) {
   const isMounted = useIsMounted(isVisible);
   const progress = useTransitionValue(isVisible, {isAnimatedOnMount: true});
-  useCloseRequests(isVisible, onClose);
+  useAndroidBack(onClose, isVisible);
+  useCloseOnBlur(onClose, isVisible);
   useHiddenBackground(isVisible);
 
   useEffect(() => {

@@ -14,13 +14,17 @@ export function useHiddenBackground(isOverlayVisible) {
   }, [isOverlayVisible, setOverlayCount]);
 }
 
-/** Hides `children` from TalkBack behind a sheet or dialog: accessibilityViewIsModal is iOS only. */
+/**
+ * Hides `children` from screen readers behind a sheet or dialog. accessibilityViewIsModal is
+ * iOS only and covers only siblings, of which a Portal's content has none.
+ */
 export default function OverlayBackground({children}) {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
     <SetOverlayCountContext value={setOverlayCount}>
       <View
         collapsable={false}
+        accessibilityElementsHidden={overlayCount > 0}
         importantForAccessibility={
           overlayCount > 0 ? 'no-hide-descendants' : 'auto'
         }

@@ -1,48 +1,31 @@
-import {useEffect, useRef} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Screen} from '../../components';
+import {Screen, ScrollContent} from '../../components';
 import {colors, radii, spacing} from '../../theme';
 
 /** A navy page with `hero` above a white panel that holds `children`. */
 export default function SignInLayout({header, hero, children}) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealPanel);
-    return () => subscription.remove();
-  }, []);
-
-  // iOS resizes the page before keyboardDidShow, and Android after it.
-  function revealPanel() {
-    if (Keyboard.isVisible()) {
-      scrollViewRef.current.scrollToEnd();
-    }
-  }
 
   return (
     <Screen variant="navy" header={header}>
-      <ScrollView
-        ref={scrollViewRef}
+      <ScrollContent
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        onLayout={revealPanel}
         style={!header && {marginTop: insets.top}}
-        contentContainerStyle={styles.content}>
+        contentStyle={styles.content}>
         <View style={styles.hero}>{hero}</View>
         <View
           style={[styles.panel, {paddingBottom: insets.bottom + spacing.md}]}>
           {children}
         </View>
-      </ScrollView>
+      </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1},
+  content: {gap: 0, padding: 0, paddingBottom: 0},
   hero: {
     flexGrow: 1,
     alignItems: 'center',

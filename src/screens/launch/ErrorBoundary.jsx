@@ -1,4 +1,5 @@
 import {Component} from 'react';
+import {StatusBar} from 'react-native';
 import {EmptyState, Screen} from '../../components';
 
 /** Replaces a tree that threw while rendering. "Start again" mounts it afresh. */
@@ -15,6 +16,7 @@ export default class ErrorBoundary extends Component {
     }
     return (
       <Screen>
+        <StatusBar barStyle="dark-content" />
         <EmptyState
           icon="construct-outline"
           badgeIcon="alert"

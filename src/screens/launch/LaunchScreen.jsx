@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {AppText, Button, Logo, Wallpaper} from '../../components';
 import {colors, spacing} from '../../theme';
 import {getErrorMessage} from '../../utils/errorMessages';
@@ -7,6 +7,7 @@ import {getErrorMessage} from '../../utils/errorMessages';
 export default function LaunchScreen({error, onRetry}) {
   return (
     <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
       <Wallpaper />
       <Logo height={36} />
       {error && (

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Button, ConfirmDialog, PatternHeader} from '../../components';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useSignOut} from '../../hooks/useSession';
 import {profileSetupSkipped} from '../../store/sessionSlice';
@@ -12,6 +13,8 @@ export default function ProfileSetupScreen() {
   const user = useCurrentUser();
   const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  // No screen lies below this one, so Back would close the app and lose the form.
+  useAndroidBack(() => setIsConfirmingSignOut(true));
 
   return (
     <>
