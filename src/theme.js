@@ -85,6 +85,8 @@ export const sizes = {touchTarget: 44, field: 52, button: 54, tabBar: 64};
 
 export const durations = {short: 120, medium: 220, long: 420};
 
+export const DIMMED_OPACITY = 0.45;
+
 export const shadows = {
   card: {boxShadow: '0 2px 8px rgba(30, 43, 79, 0.07)'},
   floating: {boxShadow: '0 8px 24px rgba(30, 43, 79, 0.18)'},
@@ -98,6 +100,9 @@ export const fonts = {
   bold: 'PlusJakartaSans-Bold',
   extraBold: 'PlusJakartaSans-ExtraBold',
 };
+
+// iOS scales text to 357%, at which a pinned footer would fill the screen.
+export const MAX_FONT_SCALE = 2;
 
 export const textStyles = {
   timer: {

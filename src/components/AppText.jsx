@@ -1,5 +1,5 @@
 import {Text} from 'react-native-paper';
-import {colors, textStyles} from '../theme';
+import {MAX_FONT_SCALE, colors, textStyles} from '../theme';
 
 export default function AppText({
   variant = 'body',
@@ -10,6 +10,7 @@ export default function AppText({
 }) {
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       // As in the system's labels, iOS then avoids a last line of one word.
       lineBreakStrategyIOS="standard"
       style={[

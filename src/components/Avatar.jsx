@@ -1,6 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
-import {colors} from '../theme';
-import AppText from './AppText';
+import {Avatar as PaperAvatar} from 'react-native-paper';
+import {colors, fonts} from '../theme';
 import Icon from './Icon';
 
 /** The initial lies under the photo, so it shows while the photo loads and if it fails. */
@@ -23,13 +23,17 @@ export default function Avatar({
       aria-hidden
       style={[styles.avatar, shape, hasRing && styles.ring, style]}>
       {initial ? (
-        <AppText
-          variant="heading"
-          color="primary"
-          allowFontScaling={false}
-          style={{fontSize: size * 0.4, lineHeight: size * 0.52}}>
-          {initial.toUpperCase()}
-        </AppText>
+        <PaperAvatar.Text
+          label={initial.toUpperCase()}
+          size={size}
+          color={colors.primary}
+          maxFontSizeMultiplier={1}
+          labelStyle={[
+            styles.initial,
+            {fontSize: size * 0.4, lineHeight: size * 0.52},
+          ]}
+          style={styles.initialDisc}
+        />
       ) : (
         <Icon name="person" size={size * 0.45} color="textSecondary" />
       )}
@@ -46,4 +50,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.divider,
   },
   ring: {borderWidth: 3, borderColor: colors.surface},
+  initialDisc: {backgroundColor: colors.transparent},
+  initial: {fontFamily: fonts.bold},
 });

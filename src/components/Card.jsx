@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Surface} from 'react-native-paper';
 import {colors, radii, shadows, spacing, tones} from '../theme';
 import PressableScale from './PressableScale';
 
@@ -28,7 +29,7 @@ export default function Card({
       />
     );
   }
-  return <View style={cardStyle} {...viewProps} />;
+  return <Surface mode="flat" elevation={0} style={cardStyle} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

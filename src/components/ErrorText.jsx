@@ -1,22 +1,20 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {spacing} from '../theme';
-import AppText from './AppText';
+import HelperText from './HelperText';
 import Icon from './Icon';
 
 export default function ErrorText({message, style}) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <View aria-live="polite" style={[styles.row, style]}>
       <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
-      <AppText
-        role="alert"
-        variant="caption"
-        color="error"
-        style={styles.message}>
+      <HelperText role="alert" type="error">
         {message}
-      </AppText>
+      </HelperText>
     </View>
   );
 }
@@ -24,5 +22,4 @@ export default function ErrorText({message, style}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.xs},
   icon: {marginTop: 1},
-  message: {flexShrink: 1},
 });

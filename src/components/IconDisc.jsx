@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {colors, radii, sizes, tones} from '../theme';
+import {Avatar} from 'react-native-paper';
+import {colors, sizes, tones} from '../theme';
 import Icon from './Icon';
 
 export default function IconDisc({
@@ -10,27 +10,22 @@ export default function IconDisc({
   style,
 }) {
   const {container, content, solid, onSolid} = tones[tone];
-  const backgroundColor = colors[isSolid ? solid : container];
-  return (
-    <View
-      style={[
-        styles.disc,
-        {width: size, height: size, backgroundColor},
-        style,
-      ]}>
+
+  function renderIcon() {
+    return (
       <Icon
         name={icon}
         size={Math.round(size * 0.48)}
         color={isSolid ? onSolid : content}
       />
-    </View>
+    );
+  }
+
+  return (
+    <Avatar.Icon
+      icon={renderIcon}
+      size={size}
+      style={[{backgroundColor: colors[isSolid ? solid : container]}, style]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-  },
-});

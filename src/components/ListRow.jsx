@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {sizes, spacing} from '../theme';
+import {TouchableRipple} from 'react-native-paper';
+import {DIMMED_OPACITY, sizes, spacing} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import PressableScale from './PressableScale';
 
 /** `subtitle` is one line or an array of lines. */
 export default function ListRow({
@@ -13,6 +13,8 @@ export default function ListRow({
   trailing,
   onPress,
   isDestructive = false,
+  isDisabled = false,
+  isDimmed = false,
   hasChevron = Boolean(onPress) && !trailing,
   numberOfLines,
   label,
@@ -23,7 +25,7 @@ export default function ListRow({
   const subtitleLines = [subtitle].flat().filter(Boolean);
   const titleColor = isDestructive ? 'error' : 'text';
   const content = (
-    <>
+    <View style={[styles.row, isDimmed && styles.dimmed, style]}>
       {icon && <Icon name={icon} size={22} color={titleColor} />}
       {leading}
       <View style={styles.text}>
@@ -48,21 +50,21 @@ export default function ListRow({
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       )}
-    </>
+    </View>
   );
 
   if (!onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    return content;
   }
   return (
-    <PressableScale
-      label={label ?? [title, ...subtitleLines].join(', ')}
+    <TouchableRipple
+      role="button"
+      aria-label={label ?? [title, ...subtitleLines].join(', ')}
+      disabled={isDisabled}
       onPress={onPress}
-      pressedScale={0.985}
-      style={[styles.row, style]}
       {...pressableProps}>
       {content}
-    </PressableScale>
+    </TouchableRipple>
   );
 }
 
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  dimmed: {opacity: DIMMED_OPACITY},
   text: {flex: 1},
   details: {marginTop: 6, gap: spacing.xs},
   trailing: {maxWidth: '50%'},

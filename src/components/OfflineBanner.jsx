@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useIsOffline} from '../hooks/useIsOffline';
 import {spacing} from '../theme';
 import Chip from './Chip';
@@ -9,8 +10,9 @@ export default function OfflineBanner({
   isForced = false,
   style,
 }) {
-  const isOffline = useIsOffline();
-  if (!isOffline && !isForced) {
+  const isVisible = useIsOffline() || isForced;
+  useAnnouncement(isVisible && message);
+  if (!isVisible) {
     return null;
   }
   return (

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Animated, Pressable} from 'react-native';
 import {useReduceMotion} from '../hooks/useReduceMotion';
 import {interpolateProgress} from '../hooks/useTransitionValue';
-import {durations} from '../theme';
+import {DIMMED_OPACITY, durations} from '../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -27,7 +27,11 @@ export default function PressableScale({
   }
 
   const feedbackStyle = {
-    opacity: interpolateProgress(pressProgress, isDimmed ? 0.45 : 1, 0.8),
+    opacity: interpolateProgress(
+      pressProgress,
+      isDimmed ? DIMMED_OPACITY : 1,
+      0.8,
+    ),
     transform: [
       {
         scale: interpolateProgress(

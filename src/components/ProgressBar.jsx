@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {ProgressBar as PaperProgressBar} from 'react-native-paper';
 import {colors, radii} from '../theme';
 
+/** The wrapper is the accessible element, because Paper's bar always reports itself as busy. */
 export default function ProgressBar({
   value,
   max,
@@ -8,8 +10,7 @@ export default function ProgressBar({
   color = 'primary',
   style,
 }) {
-  const percentage =
-    max > 0 ? Math.min(100, Math.max(0, (value / max) * 100)) : 0;
+  const progress = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;
   return (
     <View
       accessible
@@ -17,24 +18,19 @@ export default function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(percentage)}
-      style={[styles.track, style]}>
-      <View
-        style={[
-          styles.fill,
-          {width: `${percentage}%`, backgroundColor: colors[color]},
-        ]}
+      aria-valuenow={Math.round(progress * 100)}
+      style={[styles.bar, style]}>
+      <PaperProgressBar
+        aria-hidden
+        progress={progress}
+        color={colors[color]}
+        style={styles.bar}
+        fillStyle={styles.bar}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 6,
-    borderRadius: radii.round,
-    overflow: 'hidden',
-    backgroundColor: colors.surfaceVariant,
-  },
-  fill: {height: '100%', borderRadius: radii.round},
+  bar: {height: 6, borderRadius: radii.round},
 });

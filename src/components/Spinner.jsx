@@ -1,15 +1,13 @@
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
 import {colors} from '../theme';
 
-/** The wrapper carries the accessibility props, because ActivityIndicator ignores `aria-*`. */
-export default function Spinner({
-  color = 'primary',
-  size = 'small',
-  ...viewProps
-}) {
+export default function Spinner({color = 'primary', ...indicatorProps}) {
   return (
-    <View accessible role="progressbar" aria-label="In progress" {...viewProps}>
-      <ActivityIndicator aria-hidden color={colors[color]} size={size} />
-    </View>
+    <ActivityIndicator
+      aria-label="In progress"
+      color={colors[color]}
+      size={20}
+      {...indicatorProps}
+    />
   );
 }

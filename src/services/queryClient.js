@@ -28,7 +28,7 @@ export function createQueryClient(queryOptions) {
         retry: shouldRetryQuery,
         ...queryOptions,
       },
-      mutations: {gcTime: Infinity, networkMode: 'always'},
+      mutations: {networkMode: 'always'},
     },
   });
   return queryClient;

@@ -2,12 +2,15 @@ import {string} from 'yup';
 import {countCodePoints} from './text';
 
 /** Yup's own max counts UTF-16 units, and the server counts code points. */
-export function createTextSchema(maxLength) {
+export function createTextSchema(
+  maxLength,
+  message = `Use up to ${maxLength} characters`,
+) {
   return string()
     .trim()
     .test(
       'maxLength',
-      `Use up to ${maxLength} characters`,
+      message,
       (text = '') => countCodePoints(text) <= maxLength,
     );
 }

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import AppText from '../AppText';
 import ErrorText from '../ErrorText';
+import HelperText from '../HelperText';
 
 /** The label above a control, and its error or hint below. */
 export default function FieldFrame({
@@ -28,11 +29,7 @@ export default function FieldFrame({
       </View>
       {children}
       <ErrorText message={error} />
-      {hint && !error ? (
-        <AppText variant="caption" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !error ? <HelperText type="info">{hint}</HelperText> : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, radii, sizes, spacing} from '../../theme';
+import {MAX_FONT_SCALE, colors, radii, sizes, spacing} from '../../theme';
 import Icon from '../Icon';
 import PressableScale from '../PressableScale';
 import {fieldStyles} from './fieldStyles';
@@ -43,6 +43,7 @@ export default function SearchPill({
         onChangeText={onChangeText}
         placeholderTextColor={colors[muted]}
         selectionColor={colors[muted]}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         style={[fieldStyles.input, styles.input, {color: colors[content]}]}

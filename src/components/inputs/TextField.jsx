@@ -1,6 +1,13 @@
-import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, spacing, textStyles} from '../../theme';
+import {StyleSheet, TextInput as NativeTextInput, View} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {
+  MAX_FONT_SCALE,
+  colors,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+} from '../../theme';
 import {countCodePoints} from '../../utils/text';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -24,26 +31,30 @@ export default function TextField({
   hint,
   error,
   value,
+  placeholder,
   icon,
   maxCount,
   multiline = false,
   editable = true,
-  onFocus,
-  onBlur,
   style,
   inputStyle,
   ...inputProps
 }) {
-  const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
+  // Paper's own input has a fixed height, which clips large text, and delays its placeholder.
+  function renderInput(nativeInputProps) {
+    return (
+      <View style={styles.row}>
+        <NativeTextInput
+          {...nativeInputProps}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textSecondary}
+          style={[fieldStyles.input, multiline && styles.multiline, inputStyle]}
+        />
+        {icon && (
+          <Icon name={icon} color="textSecondary" style={fieldStyles.icon} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -56,36 +67,32 @@ export default function TextField({
         maxCount && <LengthCounter text={value ?? ''} maxCount={maxCount} />
       }
       style={style}>
-      <View
-        style={[
-          fieldStyles.box,
-          !editable && styles.readOnlyBox,
-          isFocused && fieldStyles.focusedBox,
-          error && fieldStyles.invalidBox,
-        ]}>
-        <TextInput
-          aria-label={label}
-          accessibilityHint={error || hint}
-          value={value}
-          multiline={multiline}
-          editable={editable}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          style={[fieldStyles.input, multiline && styles.multiline, inputStyle]}
-          {...inputProps}
-        />
-        {icon && (
-          <Icon name={icon} color="textSecondary" style={fieldStyles.icon} />
-        )}
-      </View>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        accessibilityHint={error || hint}
+        value={value}
+        error={Boolean(error)}
+        multiline={multiline}
+        editable={editable}
+        // Without this an iOS number pad has no key that closes it.
+        returnKeyType={multiline ? 'default' : 'done'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        render={renderInput}
+        outlineStyle={styles.outline}
+        style={[styles.field, !editable && styles.readOnlyField]}
+        {...inputProps}
+      />
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  readOnlyBox: {backgroundColor: colors.surfaceVariant},
+  // Paper applies `height` as the field's minimum height.
+  field: {height: sizes.field, backgroundColor: colors.surface},
+  readOnlyField: {backgroundColor: colors.surfaceVariant},
+  outline: {borderRadius: radii.field},
+  row: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 1},
   multiline: {
     minHeight: 112,
     maxHeight: 200,

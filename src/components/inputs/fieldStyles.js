@@ -14,10 +14,6 @@ export const fieldStyles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   // The shadow thickens the border without moving the content.
-  focusedBox: {
-    borderColor: colors.primary,
-    boxShadow: `0 0 0 1px ${colors.primary}`,
-  },
   invalidBox: {
     borderColor: colors.error,
     boxShadow: `0 0 0 1px ${colors.error}`,

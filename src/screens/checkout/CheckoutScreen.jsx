@@ -8,6 +8,7 @@ import {
   ScrollContent,
 } from '../../components';
 import {useAdapters} from '../../context/AdaptersContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCheckout} from '../../hooks/useCheckout';
 import {useOpenCheckoutRecord} from '../../hooks/useCheckoutResume';
 import {getBookingRouteName} from '../../utils/bookingState';
@@ -37,6 +38,8 @@ function Checkout({bookingId, navigation}) {
   }, [bookingId, navigation, shouldOpenTicket]);
 
   const notice = isUnpaid && getCheckoutNotice(booking, checkout);
+  useAnnouncement(notice && `${notice.title}. ${notice.message}`);
+
   return (
     <Screen
       header={

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Button, ErrorText} from '../../components';
 import {useCreateSeatHold} from '../../hooks/useBookings';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useMutationErrorMessage} from '../../hooks/useMutationErrorMessage';
 import {useJoinWaitlist} from '../../hooks/useWaitlist';
 import {spacing} from '../../theme';
@@ -16,6 +17,7 @@ import {getActionButtonProps} from './viewerActions';
 export default function EventActionBar({event}) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isStacked = useIsLargeText();
   const [openOverlay, setOpenOverlay] = useState(null);
   const holdMutation = useCreateSeatHold(event.id);
   const joinMutation = useJoinWaitlist(event.id);
@@ -68,7 +70,7 @@ export default function EventActionBar({event}) {
   return (
     <>
       <ErrorText message={errorMessage} />
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <View>
           <AppText variant="title">
             {formatPrice(event.pricePence, event.currency)}
@@ -84,7 +86,7 @@ export default function EventActionBar({event}) {
           isDisabled={!handlePress}
           isLoading={holdMutation.isPending || joinMutation.isPending}
           onPress={handlePress}
-          style={styles.button}
+          style={!isStacked && styles.rowButton}
         />
       </View>
       <RotationSideSheet
@@ -103,5 +105,6 @@ export default function EventActionBar({event}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
-  button: {flex: 1},
+  column: {gap: spacing.sm},
+  rowButton: {flex: 1},
 });

@@ -60,7 +60,7 @@ export default memo(InboxRow);
 
 const styles = StyleSheet.create({
   groupTitle: {marginTop: spacing.lg, marginBottom: spacing.sm},
-  cell: {backgroundColor: colors.surface},
+  cell: {overflow: 'hidden', backgroundColor: colors.surface},
   firstCell: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

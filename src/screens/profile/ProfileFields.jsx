@@ -27,7 +27,6 @@ const PROFILE_FIELDS = [
     autoCapitalize: 'words',
     autoComplete: 'given-name',
     autoCorrect: false,
-    enterKeyHint: 'done',
   },
   {
     name: 'birthDate',
@@ -56,7 +55,6 @@ const PROFILE_FIELDS = [
     autoCapitalize: 'words',
     autoComplete: 'postal-address-locality',
     textContentType: 'addressCity',
-    enterKeyHint: 'done',
   },
   {
     name: 'bio',

@@ -3,18 +3,18 @@ import {array, boolean, object, string} from 'yup';
 import {getServerTime} from '../../services/serverClock';
 import {commonMessages} from '../../utils/errorMessages/commonMessages';
 import {countCodePoints} from '../../utils/text';
+import {createTextSchema} from '../../utils/validation';
 
 export const MAX_BIO_LENGTH = 300;
 export const MAX_PHOTO_COUNT = 4;
 const MAX_CITY_LENGTH = 60;
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 30;
 const MINIMUM_AGE = 18;
+const NAME_LENGTH_MESSAGE = `Use ${MIN_NAME_LENGTH} to ${MAX_NAME_LENGTH} characters for your name`;
 
-/** Yup's own min and max count UTF-16 units, and the server counts code points. */
-function createLengthTest(minLength, maxLength) {
-  return text => {
-    const length = countCodePoints(text ?? '');
-    return length === 0 || (length >= minLength && length <= maxLength);
-  };
+function isLongEnoughOrEmpty(firstName) {
+  return !firstName || countCodePoints(firstName) >= MIN_NAME_LENGTH;
 }
 
 function isAdultOrEmpty(birthDate) {
@@ -26,34 +26,22 @@ function isAdultOrEmpty(birthDate) {
 
 export const profileSchema = object({
   photos: array().min(1, 'Add at least one photo'),
-  firstName: string()
-    .trim()
+  firstName: createTextSchema(MAX_NAME_LENGTH, NAME_LENGTH_MESSAGE)
     .required('Enter your first name')
-    .test(
-      'length',
-      'Use 2 to 30 characters for your name',
-      createLengthTest(2, 30),
-    ),
+    .test('minLength', NAME_LENGTH_MESSAGE, isLongEnoughOrEmpty),
   birthDate: string()
     .required('Choose your date of birth')
     .test('adult', commonMessages.under_18, isAdultOrEmpty),
   gender: string().required('Choose your gender'),
   interestedIn: array().min(1, "Choose who you'd like to meet"),
-  city: string()
-    .trim()
-    .required('Enter your home city')
-    .test(
-      'length',
-      `Keep your city to ${MAX_CITY_LENGTH} characters`,
-      createLengthTest(1, MAX_CITY_LENGTH),
-    ),
-  bio: string()
-    .trim()
-    .test(
-      'length',
-      `Keep your bio to ${MAX_BIO_LENGTH} characters`,
-      createLengthTest(0, MAX_BIO_LENGTH),
-    ),
+  city: createTextSchema(
+    MAX_CITY_LENGTH,
+    `Keep your city to ${MAX_CITY_LENGTH} characters`,
+  ).required('Enter your home city'),
+  bio: createTextSchema(
+    MAX_BIO_LENGTH,
+    `Keep your bio to ${MAX_BIO_LENGTH} characters`,
+  ),
   hasMatchingConsent: boolean().isTrue(
     'We need your agreement to find your matches',
   ),
