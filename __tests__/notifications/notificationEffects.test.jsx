@@ -44,8 +44,6 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('displays a message for a chat other than the open one', async () => {
   const {notifier} = await renderEffects();
   await openScreen('Chat', {matchId: 'match-2'});
@@ -91,7 +89,6 @@ test('displays a message while Android has paused timers', async () => {
     notifier.displayNotification.mockImplementation(resolve),
   );
   AppState.currentState = 'background';
-  jest.useFakeTimers();
 
   await fakeSocket.emitServerEvent('notification', notification);
 

@@ -26,8 +26,6 @@ function CheckoutResume() {
   return null;
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('opens no payment sheet after the user has gone back', async () => {
   const {adapters, queryClient} = await renderCheckout();
   let resolveIntent;
@@ -65,7 +63,6 @@ test('leaves nothing to resume after the user has gone back', async () => {
 });
 
 test('does not poll before a payment has started', async () => {
-  jest.useFakeTimers();
   await renderCheckout();
 
   await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));

@@ -31,8 +31,6 @@ async function renderPaidTicket() {
   await screen.findByRole('img', {name: 'Ticket QR code'});
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('shows a check-in that the socket reports', async () => {
   await renderPaidTicket();
   mockBookingStatus('checked_in');
@@ -53,7 +51,6 @@ test('shows a check-in that happened while the socket was down', async () => {
 });
 
 test('does not poll while its holder waits to be checked in', async () => {
-  jest.useFakeTimers();
   await renderPaidTicket();
   const initialRequestCount = fakeApi.getRequests(BOOKING_ROUTE).length;
 
