@@ -48,9 +48,7 @@ async def _create_hold(
     validate_viewer_action(record, user, participation=get_participation(record, now=now), now=now)
     validate_rotation_side(record, user.gender, chosen_side)
     applicant = SeatApplicant(user.id, user.gender, chosen_side)
-    async with context.database.begin_transaction() as session:
-        # With autocommit the event's lock is released without waiting for this process.
-        connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    async with context.database.open_autocommit_connection() as connection:
         holds = await allocate_seats(connection, record, [applicant], is_offer=False, now=now)
     if not holds:
         return None

@@ -7,7 +7,7 @@ from typing import Any
 
 from pydantic_core import from_json
 from sqlalchemy import URL, Executable, Row, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -67,6 +67,12 @@ class Database:
         ):
             yield session
             await session.commit()
+
+    @asynccontextmanager
+    async def open_autocommit_connection(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection for one write, whose locks end without waiting for this process."""
+        async with self._write_semaphore, self.write_engine.connect() as connection:
+            yield await connection.execution_options(isolation_level="AUTOCOMMIT")
 
     @asynccontextmanager
     async def open_read_session(self) -> AsyncIterator[AsyncSession]:
