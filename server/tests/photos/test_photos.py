@@ -52,6 +52,21 @@ async def test_photo_is_rotated_by_its_exif_orientation(client):
     assert image.getpixel((1000, 50)) == (255, 255, 255)
 
 
+async def test_photo_with_a_mistyped_exif_tag_is_still_rotated(client):
+    source = Image.new("L", (200, 200), "black")
+    source.paste("white", (0, 0, 100, 200))
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    # Make holds text, and here gets the resolution's rational number.
+    mistyped_exif = exif.tobytes().replace(
+        ExifTags.Base.XResolution.to_bytes(2), ExifTags.Base.Make.to_bytes(2)
+    )
+
+    image = await upload_and_download(client, encode_image(source, exif=mistyped_exif))
+
+    assert image.getpixel((1000, 50)) == (255, 255, 255)
+
+
 @pytest.mark.parametrize(
     "content", [b"", b"<svg></svg>", encode_image()[:2000]], ids=["empty", "svg", "truncated"]
 )

@@ -1,5 +1,7 @@
 """Decoding and re-encoding of uploads. CPU-bound: call it off the event loop."""
 
+import struct
+from contextlib import suppress
 from io import BytesIO
 from typing import BinaryIO
 
@@ -46,7 +48,9 @@ def _decode_image(content: bytes) -> Image.Image:
         # A large JPEG then decodes at a fraction of its size, which bounds time and memory.
         full_edge_length = EDGE_LENGTHS[PhotoSize.FULL]
         image.draft("RGB", (full_edge_length, full_edge_length))
-        ImageOps.exif_transpose(image, in_place=True)
+        # After rotating, Pillow rewrites the EXIF data, which fails on a tag of the wrong type.
+        with suppress(AttributeError, TypeError, struct.error):
+            ImageOps.exif_transpose(image, in_place=True)
         return image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"image exceeds MAX_PIXEL_COUNT={MAX_PIXEL_COUNT}") from error
