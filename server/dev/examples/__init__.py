@@ -1,6 +1,7 @@
 """A valid request for every route and socket event, and due work for every job.
 
 The malformed-input tests, the query count tests and the scaling benchmark all start from these.
+The benchmark's servers run their jobs meanwhile, so an example must tolerate a job at any step.
 """
 
 from dev.examples import (

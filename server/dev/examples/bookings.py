@@ -62,8 +62,8 @@ async def arrange_expired_holds(factory: ExampleFactory) -> None:
 @catalogue.add_job("offer_seats_to_newly_eligible_users")
 async def arrange_waitlist_with_free_seats(factory: ExampleFactory) -> None:
     event = await factory.create_event(capacity=factory.row_count)
-    for entry in await factory.create_rows(factory.create_waitlist_entry, event=event):
-        await factory.update_row(entry, was_skipped=True)
+    entry, *_ = await factory.create_rows(factory.create_waitlist_entry, event=event)
+    await factory.update_row(entry, was_skipped=True)
 
 
 @catalogue.add_job("purge_ended_waitlists")

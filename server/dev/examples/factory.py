@@ -84,7 +84,7 @@ class ExampleFactory(Factory):
         other_user = await self.create_checked_in_attendee(event=event)
         await self.create_pick(event=event, from_user=user, to_user=other_user)
         await self.create_feedback(event=event, user=user, comment="Great hosts")
-        await self.create_sample_notification(user=user, event=event, kind="picks_open")
+        await self.create_sample_notification(user=user, event=event, kind="ticket_confirmed")
         await self.create_report(reporter=other_user, reported=user, event=event)
         match = await self.create_match(user=user, other_user=other_user)
         await self.create_message(match=match, sender=user)

@@ -3,6 +3,7 @@ from dev.examples.factory import ExampleFactory
 from dev.examples.requests import Example, parse_query
 from dev.factory.users import read_portrait
 from wellmet.photos.models import PhotoPurpose
+from wellmet.photos.service import release_photos
 from wellmet.photos.urls import build_profile_photo_url
 
 catalogue = Catalogue()
@@ -33,5 +34,6 @@ async def arrange_cover(factory: ExampleFactory) -> Example:
 
 @catalogue.add_job("purge_unused_photos")
 async def arrange_unused_photos(factory: ExampleFactory) -> None:
-    owner = await factory.create_user()
-    await factory.create_rows(factory.create_photo, owner=owner, usage_check_at=factory.now)
+    photos = await factory.create_rows(factory.create_photo, owner=await factory.create_user())
+    async with factory.context.database.begin_transaction() as session:
+        await release_photos(session, [photo.id for photo in photos], now=factory.now)
