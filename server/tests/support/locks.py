@@ -2,13 +2,24 @@
 
 import asyncio
 
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 
 from tests.support.live_server import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
 
 SELECT_BLOCKED_CONNECTIONS = text(
     "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
 )
+SELECT_CONNECTIONS_BLOCKED_BY = text(
+    "SELECT 1 FROM pg_stat_activity WHERE :process_id = ANY(pg_blocking_pids(pid))"
+)
+
+
+async def wait_until_blocked_by(database, session):
+    """Return once another transaction waits for a lock that session holds."""
+    parameters = {"process_id": await session.scalar(select(func.pg_backend_pid()))}
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while not await database.fetch_rows(SELECT_CONNECTIONS_BLOCKED_BY, parameters):  # noqa: ASYNC110
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 async def start_blocked_task(database, request):

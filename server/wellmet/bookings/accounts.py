@@ -23,6 +23,8 @@ from wellmet.bookings.service import lock_holds
 from wellmet.events.models import Event
 from wellmet.events.service import lock_events
 from wellmet.payments.attempts import forfeit_ticket_charges
+from wellmet.users.models import User
+from wellmet.users.service import lock_user
 
 
 class FutureTicket(NamedTuple):
@@ -49,23 +51,32 @@ async def list_future_tickets(
     ]
 
 
-async def lock_user_events(session: AsyncSession, *, user_id: UUID) -> None:
-    """Lock the events where the user has a seat or waits. Call this before locking the user."""
+async def _list_event_ids(session: AsyncSession, user_id: UUID) -> set[UUID]:
+    """Include ended bookings, which a late charge or a refund can still change."""
     event_ids = union(
-        select(Booking.event_id).where(Booking.user_id == user_id, Booking.is_active),
+        select(Booking.event_id).where(Booking.user_id == user_id),
         select(WaitlistEntry.event_id).where(WaitlistEntry.user_id == user_id),
     )
-    await lock_events(session, Event.id.in_(event_ids))
-    # A confirmation locks a hold and then refers to its user, so holds also precede the user.
-    await lock_holds(session, Booking.user_id == user_id)
+    return set(await session.scalars(event_ids))
 
 
-async def _lock_future_tickets(
-    session: AsyncSession, *, user_id: UUID, now: datetime
-) -> list[FutureTicket]:
-    # Covers a booking made after the caller locked the events and before it locked the user.
-    await lock_user_events(session, user_id=user_id)
-    return await list_future_tickets(session, user_id=user_id, now=now)
+async def lock_events_and_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the events of user_id's bookings and waitlist entries, their holds, and then the user.
+
+    The user can book another event until the last lock is taken. Locking that event afterwards
+    could deadlock, so the locks are released and taken again in order.
+    """
+    while True:
+        savepoint = await session.begin_nested()
+        event_ids = await _list_event_ids(session, user_id)
+        await lock_events(session, Event.id.in_(event_ids))
+        # A confirmation locks a hold and then refers to its user, so holds also precede the user.
+        await lock_holds(session, (Booking.user_id == user_id) & Booking.event_id.in_(event_ids))
+        user = await lock_user(session, user_id)
+        if await _list_event_ids(session, user_id) <= event_ids:
+            await savepoint.commit()
+            return user
+        await savepoint.rollback()
 
 
 async def _withdraw_user(
@@ -93,7 +104,7 @@ async def end_suspended_user_bookings(
 ) -> None:
     """Refund every future ticket, and end the user's holds, offers and waitlist entries."""
     reason = CancellationReason.ACCOUNT_SUSPENDED
-    tickets = await _lock_future_tickets(session, user_id=user_id, now=now)
+    tickets = await list_future_tickets(session, user_id=user_id, now=now)
     await _withdraw_user(session, tickets, user_id=user_id, reason=reason, now=now)
     await notify_refunded_holders(
         session, [(ticket.event, ticket.booking) for ticket in tickets], now=now
@@ -103,7 +114,7 @@ async def end_suspended_user_bookings(
 async def erase_user_bookings(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
     """Free every seat of a deleted user, and keep their bookings without personal data."""
     reason = CancellationReason.ACCOUNT_DELETED
-    tickets = await _lock_future_tickets(session, user_id=user_id, now=now)
+    tickets = await list_future_tickets(session, user_id=user_id, now=now)
     await forfeit_ticket_charges(
         session, booking_ids=[ticket.booking.id for ticket in tickets if not ticket.is_refundable]
     )

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.auth.sessions import revoke_user_sessions
-from wellmet.bookings.accounts import erase_user_bookings, lock_user_events
+from wellmet.bookings.accounts import erase_user_bookings, lock_events_and_user
 from wellmet.chat.messages import erase_user_messages
 from wellmet.core.context import AppContext
 from wellmet.feedback.service import erase_feedback_comments
@@ -15,7 +15,6 @@ from wellmet.matching.picks import erase_user_picks
 from wellmet.notifications.service import erase_user_notifications
 from wellmet.photos.service import purge_unused_photos
 from wellmet.users.administration import erase_user, validate_not_last_staff
-from wellmet.users.service import lock_user
 
 
 async def delete_account(context: AppContext, *, user_id: UUID) -> None:
@@ -26,8 +25,7 @@ async def delete_account(context: AppContext, *, user_id: UUID) -> None:
 
 async def erase_account_rows(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
     """Erase user_id from the database. The next photo purge deletes their files."""
-    await lock_user_events(session, user_id=user_id)
-    user = await lock_user(session, user_id)
+    user = await lock_events_and_user(session, user_id)
     await validate_not_last_staff(session, user)
     # Clearing the address makes inserts that refer to the user wait. A send in progress holds its
     # match's lock and would deadlock, so the matches are blocked first.

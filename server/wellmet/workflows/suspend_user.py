@@ -11,7 +11,7 @@ from wellmet.audit.service import record_staff_action
 from wellmet.auth.sessions import revoke_user_sessions
 from wellmet.auth.sign_in import hash_email
 from wellmet.auth.suspended_addresses import reinstate_address, suspend_address
-from wellmet.bookings.accounts import end_suspended_user_bookings, lock_user_events
+from wellmet.bookings.accounts import end_suspended_user_bookings, lock_events_and_user
 from wellmet.core.settings import Settings
 from wellmet.matching.matches import block_user_matches
 from wellmet.moderation.errors import SelfSuspensionError
@@ -26,8 +26,7 @@ async def suspend_user(
     """End user_id's sessions, chats and future bookings. A repeat changes nothing."""
     if user_id == staff_id:
         raise SelfSuspensionError(f"user_id={user_id} is the caller's own account")
-    await lock_user_events(session, user_id=user_id)
-    user = await lock_user(session, user_id)
+    user = await lock_events_and_user(session, user_id)
     if user.suspended_at is not None:
         return
     await mark_suspended(session, user, now=now)
