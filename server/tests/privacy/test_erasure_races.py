@@ -1,12 +1,17 @@
-"""Requests that were authenticated before their user's deletion and finish after it."""
+"""Requests and jobs that start before a user's deletion commits and finish after it."""
 
 import pytest
 
 from dev.factory.users import read_portrait
 from tests.support.locks import start_blocked_task
+from tests.support.matching import set_opt_out, set_read_position, submit_picks
 from tests.support.payments import list_rows
+from wellmet.chat.models import ReadPosition
 from wellmet.feedback.models import Feedback
-from wellmet.notifications.models import NotificationPref
+from wellmet.matching.models import PickSubmission
+from wellmet.notifications.models import Notification, NotificationPref
+from wellmet.notifications.releases import record_release_notices
+from wellmet.notifications.timed import record_timed_notifications
 from wellmet.photos.service import purge_unused_photos
 from wellmet.users.models import Gender
 from wellmet.workflows.delete_account import erase_account_rows
@@ -47,6 +52,41 @@ async def test_toggles_behind_a_deletion_are_not_stored(client, database, run_be
     await run_behind_deletion(client.put("/me/notification-prefs", json=toggles))
 
     assert await list_rows(database, NotificationPref) == []
+
+
+@pytest.mark.parametrize("send_request", [submit_picks, set_opt_out])
+async def test_pick_submission_behind_a_deletion_is_not_stored(
+    client, factory, database, run_behind_deletion, send_request
+):
+    event = await factory.create_ended_event()
+    await factory.create_checked_in_booking(event=event, user=client.user)
+
+    await run_behind_deletion(send_request(client, event))
+
+    assert await list_rows(database, PickSubmission) == []
+
+
+async def test_read_position_behind_a_deletion_is_not_stored(
+    client, factory, database, run_behind_deletion
+):
+    match = await factory.create_match(user=client.user)
+
+    await run_behind_deletion(set_read_position(client, match, 0))
+
+    assert await list_rows(database, ReadPosition) == []
+
+
+@pytest.mark.parametrize("run_job", [record_timed_notifications, record_release_notices])
+async def test_notification_behind_a_deletion_is_not_recorded(
+    client, factory, context, run_behind_deletion, run_job
+):
+    await factory.create_event(published_at=factory.now)
+    ended_event = await factory.create_ended_event()
+    await factory.create_checked_in_booking(event=ended_event, user=client.user)
+
+    await run_behind_deletion(run_job(context))
+
+    assert await list_rows(context.database, Notification) == []
 
 
 async def test_upload_behind_a_deletion_leaves_no_file(client, context, run_behind_deletion):

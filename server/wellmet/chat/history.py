@@ -13,6 +13,7 @@ from wellmet.chat.schemas import MessageListQuery, MessageResponse, SequenceNumb
 from wellmet.core.pagination import Page, decode_cursor, split_page
 from wellmet.matching.matches import validate_match_visible
 from wellmet.notifications.service import mark_chat_notification_read
+from wellmet.users.service import validate_active_user
 
 _CURSOR_KEY: TypeAdapter[int] = TypeAdapter(SequenceNumber)
 
@@ -52,6 +53,7 @@ async def advance_read_position(
     session: AsyncSession, *, match_id: UUID, user_id: UUID, sequence: int, now: datetime
 ) -> None:
     """Record that user_id has read up to sequence. The position never moves backwards."""
+    await validate_active_user(session, user_id)
     await validate_match_visible(session, match_id=match_id, user_id=user_id)
     read_sequence = min(sequence, await get_last_sequence(session, match_id=match_id))
     await session.execute(

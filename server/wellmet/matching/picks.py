@@ -12,6 +12,7 @@ from wellmet.matching.candidates import list_candidate_ids, validate_checked_in
 from wellmet.matching.errors import InvalidPickError
 from wellmet.matching.models import Pick, PickSubmission
 from wellmet.matching.round_state import validate_round_not_closed, validate_round_open
+from wellmet.users.service import validate_active_user
 
 
 async def list_picked_user_ids(
@@ -32,6 +33,7 @@ async def replace_picks(
 ) -> Event:
     """Store picked_ids, which may be empty, as user_id's whole submission. Return the event."""
     event = await lock_event(session, event_id)
+    await validate_active_user(session, user_id)
     await validate_checked_in(session, event_id=event_id, user_id=user_id)
     validate_round_open(event, now=now)
     candidate_ids = await list_candidate_ids(session, event_id=event_id, viewer_id=user_id)
@@ -61,6 +63,7 @@ async def set_opt_out(
     This is allowed from check-in, so that an attendee can opt out before any grid is visible.
     """
     event = await lock_event(session, event_id)
+    await validate_active_user(session, user_id)
     await validate_checked_in(session, event_id=event_id, user_id=user_id)
     validate_round_not_closed(event, now=now)
     await session.merge(

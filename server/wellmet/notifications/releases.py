@@ -101,7 +101,8 @@ async def _record_next_batch(
         insert(Notification)
         .from_select(
             ["user_id", "kind", "payload", "deduplication_key", "created_at"],
-            rows.order_by(User.id),
+            # The lock excludes a user whose deletion is in progress.
+            rows.order_by(User.id).with_for_update(read=True, key_share=True),
             include_defaults=False,
         )
         .on_conflict_do_nothing(index_elements=["deduplication_key", "user_id"])

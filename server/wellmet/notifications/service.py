@@ -60,6 +60,8 @@ def _build_record_statement() -> Insert:
             or_(rows.c.toggle.is_(None), User.suspended_at.is_(None)),
             toggle_value.is_not(False),
         )
+        # The lock that the foreign key needs, taken here so that a parallel deletion is seen.
+        .with_for_update(read=True, key_share=True, of=User)
     )
     new_rows = insert(Notification).from_select(
         ["user_id", "kind", "payload", "deduplication_key", "created_at", "due_at"],
