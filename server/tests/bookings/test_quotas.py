@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.payments import create_intent, fetch_offer_user_ids, fetch_seats_left, hold_seat
+from tests.support.payments import (
+    create_intent,
+    fetch_offer_user_ids,
+    fetch_seats_left,
+    hold_seat,
+    run_payment_jobs,
+)
 from wellmet.users.models import Gender
 
 
@@ -60,3 +66,15 @@ async def test_freed_seat_goes_to_the_first_waiting_user_who_can_take_it(
     await client.post(f"/bookings/{hold['id']}/release-hold")
 
     assert await fetch_offer_user_ids(database) == {waiting_clients[1].user.id}
+
+
+async def test_waiting_user_is_offered_a_free_seat_of_their_edited_gender(
+    client, event, factory, context
+):
+    await factory.create_paid_booking(event=event)
+    await client.put(f"/events/{event.id}/waitlist")
+    await factory.update_row(client.user, gender=Gender.MAN)
+
+    await run_payment_jobs(context)
+
+    assert await fetch_offer_user_ids(context.database) == {client.user.id}

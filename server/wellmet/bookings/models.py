@@ -113,7 +113,7 @@ class WaitlistEntry(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The queue order. Unlike created_at, it has no ties.
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
-    # A seat was free, but the user could not buy then. A job checks only these entries again.
+    # A seat was free, but the user could not take it. A job checks only these entries again.
     was_skipped: Mapped[bool] = mapped_column(server_default=false())
     rotation_side: Mapped[RotationSide | None]
     created_at: Mapped[datetime]

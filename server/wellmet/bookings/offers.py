@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wellmet.bookings.allocation import SeatApplicant, allocate_seats, has_seat_for
+from wellmet.bookings.allocation import SeatApplicant, allocate_seats
 from wellmet.bookings.eligibility import is_eligible
 from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import Event
@@ -75,8 +75,8 @@ async def _mark_skipped_entries(session: AsyncSession, *, event_id: UUID) -> Non
         .where(
             Event.id == event_id,
             WaitlistEntry.event_id == Event.id,
-            WaitlistEntry.user_id == User.id,
-            has_seat_for(Event.__table__, User.gender),
+            Event.active_booking_count < Event.capacity,
+            ~WaitlistEntry.was_skipped,
         )
         .values(was_skipped=True),
         execution_options={"synchronize_session": False},

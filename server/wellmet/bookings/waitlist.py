@@ -26,7 +26,7 @@ from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_
 from wellmet.core.settings import Settings
 from wellmet.events.models import Event, EventStatus
 from wellmet.events.responses import build_event_summary
-from wellmet.events.sale_rules import ViewerAction
+from wellmet.events.sale_rules import ViewerAction, count_seats_left
 from wellmet.events.service import lock_event
 from wellmet.users.service import validate_active_user
 
@@ -94,10 +94,11 @@ async def add_waitlist_entry(
         validate_viewer_action(event, user, expected_actions=(ViewerAction.JOIN_WAITLIST,), now=now)
         validate_rotation_side(event, user.gender, chosen_side)
         await validate_active_user(session, user.id)
+        has_free_seat = count_seats_left(event, gender=None) > 0
         side = get_rotation_side(event, user.gender, chosen_side)
         await session.execute(
             insert(WaitlistEntry)
-            .values(**key, rotation_side=side, created_at=now)
+            .values(**key, rotation_side=side, was_skipped=has_free_seat, created_at=now)
             .on_conflict_do_update(index_elements=list(key), set_={"rotation_side": side})
         )
         row = (await session.execute(_SELECT_ENTRY, key)).one()
