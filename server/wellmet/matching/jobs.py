@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from wellmet.core.context import AppContext
-from wellmet.core.jobs import Job
+from wellmet.core.jobs import Job, isolate_event_failure
 from wellmet.events.models import PICK_WINDOW, Event, EventStatus
 from wellmet.matching.matches import expire_due_matches
 from wellmet.matching.rounds import close_matching_round
@@ -15,8 +15,9 @@ async def close_due_rounds(context: AppContext) -> None:
         )
     )
     for event in due_events:
-        async with context.database.begin_transaction() as session:
-            await close_matching_round(session, event_id=event.id, now=context.clock.get_time())
+        with isolate_event_failure(event.id):
+            async with context.database.begin_transaction() as session:
+                await close_matching_round(session, event_id=event.id, now=context.clock.get_time())
 
 
 async def expire_chats(context: AppContext) -> None:
