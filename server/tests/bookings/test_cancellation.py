@@ -63,6 +63,17 @@ async def test_cancelled_free_ticket_has_no_refund(client, factory):
     assert (booking["status"], booking["refundStatus"]) == ("cancelled", None)
 
 
+async def test_21st_cancellation_in_an_hour_is_refused(client, factory):
+    event = await factory.create_event(price_pence=0)
+    status_codes = []
+
+    for _ in range(21):
+        ticket = await factory.create_paid_booking(event=event, user=client.user)
+        status_codes.append((await client.post(f"/bookings/{ticket.id}/cancel")).status_code)
+
+    assert status_codes == [200] * 20 + [429]
+
+
 async def test_staff_can_refund_a_checked_in_ticket_after_the_event(event, factory, database):
     ticket = await factory.create_checked_in_booking(event=event)
 

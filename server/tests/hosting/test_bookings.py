@@ -4,8 +4,9 @@ import pytest
 from sqlalchemy import select
 
 from dev.jobs import run_all_jobs
+from tests.support.payments import list_rows
 from wellmet.audit.models import AuditEntry
-from wellmet.payments.models import RefundStatus
+from wellmet.payments.models import Payment, RefundStatus
 
 SELECT_AUDIT_ENTRIES = select(
     AuditEntry.action, AuditEntry.actor_id, AuditEntry.user_id, AuditEntry.amount_pence
@@ -77,6 +78,19 @@ async def test_cancelled_booking_shows_its_refund(
     await factory.create_cancelled_booking(event=event, refund_status=refund_status)
 
     assert await fetch_states(staff_client, event) == [expected_state]
+
+
+async def test_dispute_after_check_in_is_listed_without_a_refund_option(
+    staff_client, factory, database
+):
+    event = await factory.create_ended_event()
+    await factory.create_checked_in_booking(event=event)
+    [payment] = await list_rows(database, Payment)
+    await factory.update_row(payment, outcome="disputed")
+
+    [booking] = (await fetch_bookings(staff_client, event))["items"]
+
+    assert (booking["state"], booking["isRefundable"]) == ("disputed", False)
 
 
 async def test_staff_can_refund_inside_48_hours(staff_client, factory, context, clock):

@@ -3,7 +3,7 @@ import asyncio
 from sqlalchemy import select
 
 from tests.support.notifications import list_notification_kinds, list_notifications
-from tests.support.payments import run_payment_jobs
+from tests.support.payments import list_rows, run_payment_jobs
 from wellmet.audit.models import AuditEntry
 from wellmet.bookings.models import WaitlistEntry
 from wellmet.events.models import EventStatus
@@ -60,6 +60,20 @@ async def test_ticket_holder_is_told_the_refund_amount(staff_client, client, fac
 
     [notification] = await list_notifications(database, client.user)
     assert (notification.kind, notification.payload["refundPence"]) == ("event_cancelled", 1500)
+
+
+async def test_holder_of_a_disputed_ticket_is_promised_no_refund(
+    staff_client, client, factory, database
+):
+    event = await factory.create_event()
+    await factory.create_checked_in_booking(event=event, user=client.user)
+    [payment] = await list_rows(database, Payment)
+    await factory.update_row(payment, outcome="disputed")
+
+    await cancel_event(staff_client, event)
+
+    [notification] = await list_notifications(database, client.user)
+    assert notification.payload["refundPence"] == 0
 
 
 async def test_waiting_user_is_notified(staff_client, client, factory, database):

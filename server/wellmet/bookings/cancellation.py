@@ -1,7 +1,7 @@
 """Ending holds, offers and tickets. Every seat that is freed is freed by _cancel_bookings."""
 
 from collections.abc import Iterable, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select, update
@@ -22,8 +22,14 @@ from wellmet.events.models import Event
 from wellmet.notifications.payloads import TicketRefundedPayload
 from wellmet.notifications.service import record_notifications
 from wellmet.payments.attempts import end_payment_attempts
-from wellmet.payments.models import ChargeOutcome, Payment
 from wellmet.payments.refunds import refund_ticket_charges
+from wellmet.payments.reports import IS_TICKET_DISPUTED
+from wellmet.rate_limits.service import RateLimit, enforce_rate_limit
+
+# Each purchase and cancellation sends an e-mail, so a loop of them would fill the mail outbox.
+CANCELLATION_LIMIT = RateLimit(
+    name="cancellations_per_user", max_count=20, period=timedelta(hours=1)
+)
 
 
 def is_cancellation_open(event: Event, *, now: datetime) -> bool:
@@ -140,6 +146,7 @@ async def cancel_own_booking(
             raise CancellationClosedError(
                 f"now={now} is less than 48 hours before starts_at={event.starts_at}"
             )
+        await enforce_rate_limit(session, limit=CANCELLATION_LIMIT, subject=str(user_id), now=now)
         await end_ticket(session, event, booking, reason=CancellationReason.ATTENDEE, now=now)
     elif booking.status is BookingStatus.HELD:
         reason = (
@@ -155,11 +162,8 @@ async def refund_booking(session: AsyncSession, *, booking_id: UUID, now: dateti
     event, booking = await lock_booking(session, booking_id)
     if booking.status not in TICKET_STATUSES:
         raise NotRefundableError(f"booking_id={booking_id} has status={booking.status}")
-    outcome = await session.scalar(
-        select(Payment.outcome).where(Payment.payment_ref == booking.payment_ref)
-    )
-    if outcome is ChargeOutcome.DISPUTED:
-        raise NotRefundableError(f"the charge of booking_id={booking_id} has outcome={outcome}")
+    if await session.scalar(select(Booking.id).where(Booking.id == booking_id, IS_TICKET_DISPUTED)):
+        raise NotRefundableError(f"the charge of booking_id={booking_id} is disputed")
     await end_ticket(session, event, booking, reason=CancellationReason.STAFF, now=now)
     return booking
 

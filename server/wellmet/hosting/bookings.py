@@ -16,6 +16,7 @@ from wellmet.core.text import normalize_search_text
 from wellmet.events.service import get_event
 from wellmet.hosting.schemas import StaffBooking, StaffBookingState
 from wellmet.payments.models import ChargeOutcome, Payment, Refund, RefundStatus
+from wellmet.payments.reports import IS_TICKET_DISPUTED
 from wellmet.photos.urls import build_thumbnail_url
 from wellmet.users.models import User
 
@@ -44,7 +45,7 @@ async def _search_bookings(session: AsyncSession, *, event_id: UUID, search: str
     """Filter and sort in Python, since PostgreSQL needs an extension to ignore accents."""
     rows = await session.execute(
         select(Booking.id, Booking.code, Booking.status, Booking.amount_pence)
-        .add_columns(User.first_name, User.photo_ids)
+        .add_columns(User.first_name, User.photo_ids, IS_TICKET_DISPUTED.label("is_disputed"))
         .join(User, User.id == Booking.user_id)
         .where(Booking.event_id == event_id, Booking.paid_at.is_not(None))
     )
@@ -57,13 +58,21 @@ async def _search_bookings(session: AsyncSession, *, event_id: UUID, search: str
     return sorted(matching_rows, key=_get_sort_key)
 
 
+def _is_refundable(booking: AnyRow) -> bool:
+    return booking.status in TICKET_STATUSES and not booking.is_disputed
+
+
+def _get_ticket_state(booking: AnyRow) -> StaffBookingState:
+    """Return CANCELLED, which any charge's state overrides, unless booking is a paid-for ticket."""
+    if _is_refundable(booking):
+        return _TICKET_STATES[booking.status]
+    return StaffBookingState.CANCELLED
+
+
 async def _get_states(
     session: AsyncSession, bookings: Sequence[AnyRow]
 ) -> dict[UUID, StaffBookingState]:
-    candidate_states = {
-        booking.id: [_TICKET_STATES.get(booking.status, StaffBookingState.CANCELLED)]
-        for booking in bookings
-    }
+    candidate_states = {booking.id: [_get_ticket_state(booking)] for booking in bookings}
     charges = await session.execute(
         select(Payment.booking_id, Payment.outcome, Refund.status)
         .outerjoin_from(Payment, Refund)
@@ -99,7 +108,7 @@ async def list_staff_bookings(
             amount_pence=booking.amount_pence,
             currency=event.currency,
             state=states[booking.id],
-            is_refundable=booking.status in TICKET_STATUSES,
+            is_refundable=_is_refundable(booking),
         )
         for booking in bookings
     ]

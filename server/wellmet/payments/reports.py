@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.models import Booking
@@ -18,6 +18,11 @@ SELECT_FAILED_REFUNDS = (
     .join(Event, Event.id == Booking.event_id)
     .join(User, User.id == Booking.user_id)
     .where(Refund.status == RefundStatus.FAILED)
+)
+
+# A checked-in booking keeps its status after a dispute, but has no charge left to refund.
+IS_TICKET_DISPUTED = exists().where(
+    Payment.payment_ref == Booking.payment_ref, Payment.outcome == ChargeOutcome.DISPUTED
 )
 
 
