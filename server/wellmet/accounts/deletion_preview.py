@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import func, select
 
 from wellmet.accounts.schemas import AffectedChat, AffectedTicket, DeletionPreview
 from wellmet.bookings.accounts import list_future_tickets
@@ -10,7 +10,7 @@ from wellmet.bookings.models import WaitlistEntry
 from wellmet.core.context import AppContext
 from wellmet.events.models import Event
 from wellmet.events.responses import build_event_summary
-from wellmet.matching.matches import has_member
+from wellmet.matching.matches import has_member, select_other_user_id
 from wellmet.matching.models import Match, MatchState
 from wellmet.photos.urls import build_thumbnail_url
 from wellmet.users.administration import is_last_staff
@@ -49,10 +49,9 @@ async def fetch_deletion_preview(context: AppContext, *, user_id: UUID) -> Delet
 
 async def _list_open_chats(context: AppContext, *, user_id: UUID) -> list[AffectedChat]:
     now = context.clock.get_time()
-    other_user_id = case((Match.user_a_id == user_id, Match.user_b_id), else_=Match.user_a_id)
     rows = await context.database.fetch_rows(
         select(Match.id, User.first_name, User.photo_ids)
-        .join(User, User.id == other_user_id)
+        .join(User, User.id == select_other_user_id(user_id))
         .where(has_member(user_id), Match.state == MatchState.OPEN, Match.chat_expires_at > now)
         .order_by(Match.created_at.desc(), User.first_name)
     )

@@ -11,8 +11,8 @@ from wellmet.bookings.models import Booking, BookingStatus, CancellationReason, 
 from wellmet.bookings.offers import delete_waitlist_entries, offer_free_seats
 from wellmet.bookings.service import lock_holds
 from wellmet.events.models import Event
+from wellmet.events.sale_rules import is_in_age_band
 from wellmet.events.service import lock_event
-from wellmet.users.age import calculate_age
 from wellmet.users.models import User
 
 
@@ -32,12 +32,11 @@ async def _list_users_outside_age_band(session: AsyncSession, event: Event) -> l
         select(WaitlistEntry.user_id).where(WaitlistEntry.event_id == event.id),
     )
     rows = await session.execute(select(User.id, User.birth_date).where(User.id.in_(user_ids)))
-    ages = {
-        user_id: calculate_age(birth_date, at=event.starts_at, time_zone=event.time_zone)
+    return [
+        user_id
         for user_id, birth_date in rows
-        if birth_date is not None
-    }
-    return [user_id for user_id, age in ages.items() if not event.age_min <= age <= event.age_max]
+        if birth_date is not None and not is_in_age_band(event, birth_date)
+    ]
 
 
 async def apply_event_changes(session: AsyncSession, event: Event, *, now: datetime) -> None:

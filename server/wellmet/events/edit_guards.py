@@ -10,6 +10,7 @@ from wellmet.bookings.models import TICKET_STATUSES, Booking, BookingStatus
 from wellmet.events.inputs import EventInput
 from wellmet.events.lifecycle import has_bookings
 from wellmet.events.models import Event
+from wellmet.events.sale_rules import is_in_age_band
 from wellmet.users.age import calculate_age
 from wellmet.users.models import User
 
@@ -31,9 +32,8 @@ def _find_seat_errors(event: Event, edited: EventInput) -> dict[str, str]:
 def _find_age_errors(event: Event, edited: EventInput, birth_dates: list[date]) -> dict[str, str]:
     errors = {}
     for birth_date in birth_dates:
-        current_age = calculate_age(birth_date, at=event.starts_at, time_zone=event.time_zone)
         # An attendee who left the band by editing their birth date must not block every edit.
-        if not event.age_min <= current_age <= event.age_max:
+        if not is_in_age_band(event, birth_date):
             continue
         edited_age = calculate_age(birth_date, at=edited.starts_at, time_zone=edited.time_zone)
         if edited_age < edited.age_min:

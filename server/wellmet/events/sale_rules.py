@@ -67,6 +67,11 @@ def count_seats_left(event: Event | EventRecord, gender: Gender | None) -> int:
     return min(seats_left, event.seat_quotas[gender] - event.gender_booking_counts.get(gender, 0))
 
 
+def is_in_age_band(event: Event | EventRecord, birth_date: date) -> bool:
+    age = calculate_age(birth_date, at=event.starts_at, time_zone=event.time_zone)
+    return event.age_min <= age <= event.age_max
+
+
 def get_sale_state(event: Event | EventRecord, *, seats_left: int, now: datetime) -> SaleState:
     if event.status is EventStatus.CANCELLED:
         return SaleState.CANCELLED
@@ -99,8 +104,7 @@ def get_viewer_action(
     if viewer.birth_date is None or not viewer.is_profile_complete:
         return ViewerAction.COMPLETE_PROFILE
 
-    age = calculate_age(viewer.birth_date, at=event.starts_at, time_zone=event.time_zone)
-    if not event.age_min <= age <= event.age_max:
+    if not is_in_age_band(event, viewer.birth_date):
         return ViewerAction.OUTSIDE_AGE_BAND
     if event.status is EventStatus.DRAFT or now < event.early_access_from:
         return ViewerAction.SALE_NOT_OPEN

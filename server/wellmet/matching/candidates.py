@@ -19,7 +19,7 @@ from wellmet.matching.round_state import validate_round_open
 from wellmet.matching.schemas import CandidateResponse
 from wellmet.moderation.models import is_hidden_by_block
 from wellmet.photos.urls import build_thumbnail_url
-from wellmet.users.models import User
+from wellmet.users.models import IS_ACTIVE_USER, User
 
 _CURSOR_KEY: TypeAdapter[tuple[int, str, UUID]] = TypeAdapter(
     tuple[Annotated[int, Field(ge=0, lt=2**31)], Text, UUID]
@@ -39,8 +39,7 @@ _SELECT_PARTICIPANTS = (
     .where(
         Booking.event_id == bindparam("event_id"),
         Booking.status == BookingStatus.CHECKED_IN,
-        User.suspended_at.is_(None),
-        User.deleted_at.is_(None),
+        IS_ACTIVE_USER,
         ~exists().where(
             PickSubmission.event_id == Booking.event_id,
             PickSubmission.user_id == Booking.user_id,
@@ -87,12 +86,6 @@ async def list_candidate_ids(
     """Return the users whom viewer_id may pick, in grid order. A non-participant has none."""
     parameters = {"event_id": event_id, "viewer_id": viewer_id}
     return list(await session.scalars(_SELECT_CANDIDATES, parameters))
-
-
-async def is_candidate(
-    session: AsyncSession, *, event_id: UUID, viewer_id: UUID, user_id: UUID
-) -> bool:
-    return user_id in await list_candidate_ids(session, event_id=event_id, viewer_id=viewer_id)
 
 
 async def fetch_candidate_page(

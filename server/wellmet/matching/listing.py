@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, case, func, or_, select, true, tuple_
+from sqlalchemy import Uuid, and_, bindparam, func, or_, select, true, tuple_
 from sqlalchemy.orm import aliased
 
 from wellmet.chat.models import Message, ReadPosition
@@ -15,14 +15,13 @@ from wellmet.core.settings import Settings
 from wellmet.events.models import Event
 from wellmet.events.responses import build_event_summary
 from wellmet.matching.errors import MatchNotFoundError
-from wellmet.matching.matches import get_match_state, has_member
+from wellmet.matching.matches import get_match_state, has_member, select_other_user_id
 from wellmet.matching.models import Match, MatchState
 from wellmet.matching.schemas import MatchedUser, MatchResponse
 from wellmet.photos.urls import build_profile_photo_url, build_thumbnail_url
 from wellmet.users.models import User
 
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid())
-_OTHER_USER_ID = case((Match.user_a_id == _VIEWER_ID, Match.user_b_id), else_=Match.user_a_id)
 _IS_NEW = ReadPosition.match_id.is_(None)
 _UNREAD_COUNT = (
     select(func.count())
@@ -54,7 +53,7 @@ _FROM_VISIBLE_MATCHES = (
 _SELECT_MATCHES = (
     _FROM_VISIBLE_MATCHES.add_columns(Match, Event, User, _LAST_MESSAGE, _IS_NEW, _UNREAD_COUNT)
     .join(Event, Event.id == Match.event_id)
-    .join(User, User.id == _OTHER_USER_ID)
+    .join(User, User.id == select_other_user_id(_VIEWER_ID))
     .outerjoin(_LAST_MESSAGE, true())
     .order_by(Match.created_at.desc(), Match.id.desc())
 )

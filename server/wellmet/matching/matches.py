@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.core.broadcast import publish_ids
@@ -22,6 +22,11 @@ def has_member(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]
 
 def get_other_user_id(match: Match, user_id: UUID) -> UUID:
     return match.user_b_id if user_id == match.user_a_id else match.user_a_id
+
+
+def select_other_user_id(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[UUID]:
+    """Return the SQL form of get_other_user_id."""
+    return case((Match.user_a_id == user_id, Match.user_b_id), else_=Match.user_a_id)
 
 
 def get_match_state(match: Match, *, now: datetime) -> MatchState:

@@ -2,7 +2,16 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, false, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    false,
+    or_,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wellmet.core.models import Base, UuidPrimaryKey
@@ -39,6 +48,9 @@ class PickSubmission(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     submitted_at: Mapped[datetime | None]
     is_opted_out: Mapped[bool] = mapped_column(server_default=false())
+
+
+HAS_RESPONDED = or_(PickSubmission.submitted_at.is_not(None), PickSubmission.is_opted_out)
 
 
 class Match(Base):

@@ -1,9 +1,9 @@
-from sqlalchemy import and_, func, or_, select, union
+from sqlalchemy import and_, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.bookings.models import Booking, BookingStatus
 from wellmet.events.models import Event
-from wellmet.matching.models import Match, PickSubmission
+from wellmet.matching.models import HAS_RESPONDED, Match, PickSubmission
 from wellmet.matching.schemas import RoundTotals
 
 
@@ -17,7 +17,7 @@ async def get_round_totals(session: AsyncSession, *, event: Event) -> RoundTotal
     submitted_count = checked_in_count.join(
         PickSubmission,
         and_(PickSubmission.event_id == event.id, PickSubmission.user_id == Booking.user_id),
-    ).where(or_(PickSubmission.submitted_at.is_not(None), PickSubmission.is_opted_out))
+    ).where(HAS_RESPONDED)
     matched_users = union(
         select(Match.user_a_id).where(Match.event_id == event.id),
         select(Match.user_b_id).where(Match.event_id == event.id),

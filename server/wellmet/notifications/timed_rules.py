@@ -3,12 +3,12 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists
 
 from wellmet.bookings.models import Booking, BookingStatus
 from wellmet.events.models import PICK_WINDOW, Event, EventStatus
 from wellmet.feedback.models import Feedback
-from wellmet.matching.models import PickSubmission
+from wellmet.matching.models import HAS_RESPONDED, PickSubmission
 from wellmet.notifications.payloads import (
     FeedbackRequestPayload,
     PicksOpenPayload,
@@ -51,7 +51,7 @@ _IS_CHECKED_IN = Booking.status == BookingStatus.CHECKED_IN
 _HAS_ANSWERED_PICKS = exists().where(
     PickSubmission.event_id == Booking.event_id,
     PickSubmission.user_id == Booking.user_id,
-    or_(PickSubmission.is_opted_out, PickSubmission.submitted_at.is_not(None)),
+    HAS_RESPONDED,
 )
 _HAS_GIVEN_FEEDBACK = exists().where(
     Feedback.event_id == Booking.event_id, Feedback.user_id == Booking.user_id
