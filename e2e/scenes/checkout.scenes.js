@@ -85,3 +85,10 @@ scene('failure', async ({app, capture}) => {
   await openUnsavedBooking(app, 'Checkout');
   await capture(app.getButton('Try again'));
 });
+
+for (const outcome of ['success', 'cancel']) {
+  scene(`return page ${outcome}`, async ({page, server, capture}) => {
+    await page.goto(`${server.apiUrl}/payments/return?outcome=${outcome}`);
+    await capture(page.getByRole('heading'));
+  });
+}

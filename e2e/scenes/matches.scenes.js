@@ -1,5 +1,6 @@
 import {
   createMatch,
+  createRound,
   getMatchRow,
   LONGEST_NAME,
   LONGEST_TITLE,
@@ -20,6 +21,13 @@ async function openProfile({app, server}) {
   await app.signIn(user.email);
   await app.openScreen('MatchProfile', {matchId: match.id});
 }
+
+scene('picks open', async ({app, server, capture}) => {
+  const {users} = await createRound(server, ['Maya']);
+  await app.signIn(users[0].email);
+  await app.openTab('Matches');
+  await capture(app.getButton('Make your picks'));
+});
 
 scene('list', async ({app, page, server, capture}) => {
   await server.loadSeed();

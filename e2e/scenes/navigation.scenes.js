@@ -6,3 +6,14 @@ scene('five tabs, longest label selected', async ({app, server, capture}) => {
   await app.openTab('My tickets');
   await capture(app.getTab('Host'));
 });
+
+scene('render error', async ({app, server, capture}) => {
+  const user = await server.callFactory('create_attendee');
+  await app.interceptRequests('GET /events', interception =>
+    interception.fulfill({
+      json: {items: [{id: 'malformed'}], nextCursor: null},
+    }),
+  );
+  await app.signIn(user.email);
+  await capture(app.getButton('Start again'));
+});

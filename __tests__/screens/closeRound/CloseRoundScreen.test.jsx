@@ -83,7 +83,7 @@ test('states the consequence before closing', async () => {
   await pressButton('Close round now');
 
   expect(
-    await screen.findByText(/^5 guests have not submitted/),
+    await screen.findByText(/^5 guests haven't submitted/),
   ).toBeOnTheScreen();
   expect(fakeApi.getRequests(CLOSE_ROUTE)).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 import Dialog from './Dialog';
@@ -22,7 +24,7 @@ export default function ConfirmDialog({
       onClose={onClose}
       actions={
         <>
-          <ErrorText message={error} />
+          <ErrorText message={error} style={styles.error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -42,3 +44,7 @@ export default function ConfirmDialog({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  error: {justifyContent: 'center', marginBottom: spacing.xs},
+});

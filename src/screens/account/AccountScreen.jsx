@@ -30,7 +30,7 @@ function EarlyAccessCard({hasEarlyAccess}) {
     <RowGroup>
       <ListRow
         title="No early access yet"
-        subtitle="The organisers offer it by invitation"
+        subtitle="It's by invitation only"
         icon="flash-outline"
       />
     </RowGroup>

@@ -9,6 +9,7 @@ import {
   SegmentedPills,
   Skeleton,
   SkeletonGroup,
+  TextCardSkeleton,
 } from '../../components';
 import {useLegalDocument} from '../../hooks/useLegal';
 import {spacing} from '../../theme';
@@ -27,12 +28,7 @@ function DocumentSkeleton() {
       <Skeleton width="55%" height={24} />
       <Skeleton width="35%" />
       {Array.from({length: SKELETON_SECTION_COUNT}, (_, index) => (
-        <Card key={index} style={styles.section}>
-          <Skeleton width="45%" height={18} />
-          <Skeleton />
-          <Skeleton />
-          <Skeleton width="70%" />
-        </Card>
+        <TextCardSkeleton key={index} />
       ))}
     </SkeletonGroup>
   );
@@ -89,6 +85,6 @@ export default function LegalScreen({route, navigation}) {
 
 const styles = StyleSheet.create({
   pills: {margin: spacing.lg, marginBottom: spacing.xs},
-  introduction: {gap: spacing.xs},
+  introduction: {gap: spacing.sm, marginBottom: spacing.xs},
   section: {gap: spacing.sm},
 });

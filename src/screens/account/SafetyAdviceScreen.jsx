@@ -21,7 +21,7 @@ export default function SafetyAdviceScreen() {
       <ScrollContent>
         <NoticeCard
           icon="call"
-          tone="match"
+          tone="error"
           title="In danger? Call 999"
           message="To report a crime that isn't an emergency, call the police on 101."
         />

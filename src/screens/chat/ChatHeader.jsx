@@ -44,11 +44,14 @@ export default function ChatHeader({match}) {
     <PatternHeader
       center={<ProfileLink match={match} />}
       right={<MatchOptionsButton match={match} />}
+      style={styles.header}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Own bubbles have the header's colour, and would merge with it as they scroll.
+  header: {marginBottom: 2},
   link: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   text: {flex: 1},
 });

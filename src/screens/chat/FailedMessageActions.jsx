@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {Button, ErrorText} from '../../components';
+import {Button, Chip, ErrorText} from '../../components';
 import {sendPendingMessage} from '../../store/chatThunks';
 import {pendingMessageRemoved} from '../../store/unsentMessagesSlice';
 import {spacing} from '../../theme';
 import {getErrorMessage} from '../../utils/errorMessages';
 
 const REASONS_BY_ERROR_CODE = {
-  offline: "We'll send this when you're back online.",
   rate_limited: "That's a lot of messages. Wait a minute.",
   chat_closed: 'The chat closed before this was sent.',
 };
@@ -18,11 +17,21 @@ export default function FailedMessageActions({message}) {
 
   return (
     <View style={styles.container}>
-      <ErrorText
-        message={
-          REASONS_BY_ERROR_CODE[errorCode] ?? getErrorMessage({code: errorCode})
-        }
-      />
+      {errorCode === 'offline' ? (
+        <Chip
+          icon="time-outline"
+          tone="accent"
+          label="We'll send this when you're back online."
+          style={styles.queuedChip}
+        />
+      ) : (
+        <ErrorText
+          message={
+            REASONS_BY_ERROR_CODE[errorCode] ??
+            getErrorMessage({code: errorCode})
+          }
+        />
+      )}
       <View style={styles.actions}>
         <Button
           variant="textDestructive"
@@ -47,5 +56,6 @@ export default function FailedMessageActions({message}) {
 
 const styles = StyleSheet.create({
   container: {alignItems: 'flex-end', paddingTop: spacing.xs},
+  queuedChip: {alignSelf: 'flex-end'},
   actions: {flexDirection: 'row', marginRight: -spacing.md},
 });

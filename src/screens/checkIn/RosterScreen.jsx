@@ -38,7 +38,8 @@ const EMPTY_STATES = {
     message: 'Everyone who buys a ticket will be listed here.',
   },
   search: {
-    icon: 'search-outline',
+    icon: 'people-outline',
+    badgeIcon: 'search',
     title: 'No guest by that name',
     message: 'Try the first few letters of their first name.',
   },

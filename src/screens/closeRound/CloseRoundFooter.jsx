@@ -13,9 +13,9 @@ function getConfirmationMessage({checkedInCount, submittedCount}) {
   }
   return `${formatCount(
     missingCount,
-    'guest has',
-    'guests have',
-  )} not submitted and will get no matches. This can't be undone.`;
+    "guest hasn't",
+    "guests haven't",
+  )} submitted and will get no matches. This can't be undone.`;
 }
 
 export default function CloseRoundFooter({matchingRound}) {

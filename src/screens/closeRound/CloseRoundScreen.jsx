@@ -3,13 +3,13 @@ import {
   EventRow,
   PatternHeader,
   QueryState,
+  RowSkeleton,
   Screen,
   ScrollContent,
-  Skeleton,
   SkeletonGroup,
+  TextCardSkeleton,
 } from '../../components';
 import {useMatchingRoundQuery} from '../../hooks/useMatchingRound';
-import {radii} from '../../theme';
 import {formatDateTime} from '../../utils/dateTime';
 import CloseRoundFooter from './CloseRoundFooter';
 import RoundProgress from './RoundProgress';
@@ -19,9 +19,9 @@ import UnsentScansWarning from './UnsentScansWarning';
 function RoundSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={88} radius={radii.card} />
-      <Skeleton height={150} radius={radii.card} />
-      <Skeleton height={200} radius={radii.card} />
+      <RowSkeleton />
+      <TextCardSkeleton />
+      <TextCardSkeleton lineCount={5} />
     </SkeletonGroup>
   );
 }

@@ -1,4 +1,4 @@
-import {Skeleton, SkeletonGroup} from '../../components';
+import {Skeleton, SkeletonGroup, TextCardSkeleton} from '../../components';
 import {radii} from '../../theme';
 
 export default function EventDetailSkeleton() {
@@ -7,7 +7,7 @@ export default function EventDetailSkeleton() {
       <Skeleton height={140} radius={radii.card} />
       <Skeleton width="55%" height={28} />
       <Skeleton width="80%" height={24} />
-      <Skeleton height={204} radius={radii.card} />
+      <TextCardSkeleton lineCount={5} />
       <Skeleton />
       <Skeleton width="70%" />
     </SkeletonGroup>

@@ -40,6 +40,15 @@ function SeatsRow({event}) {
       />
     );
   }
+  if (seatsLeft === 0) {
+    return (
+      <ListRow
+        leading={icon}
+        title="No seats left"
+        subtitle={`${formatCount(capacity, 'seat')} in all`}
+      />
+    );
+  }
   return (
     <ListRow
       leading={icon}

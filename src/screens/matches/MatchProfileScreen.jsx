@@ -6,8 +6,10 @@ import {
   EventRow,
   FormScreen,
   PatternHeader,
+  RowSkeleton,
   Skeleton,
   SkeletonGroup,
+  TextCardSkeleton,
 } from '../../components';
 import {useIsChatClosed, useMatchQuery} from '../../hooks/useMatches';
 import {colors, radii, spacing} from '../../theme';
@@ -19,8 +21,8 @@ function ProfileSkeleton() {
   return (
     <SkeletonGroup>
       <Skeleton height={320} radius={radii.sheet} />
-      <Skeleton height={96} radius={radii.card} />
-      <Skeleton height={88} radius={radii.card} />
+      <TextCardSkeleton lineCount={2} />
+      <RowSkeleton />
     </SkeletonGroup>
   );
 }

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  Button,
   Card,
   EmptyState,
   ListSkeleton,
@@ -10,6 +9,7 @@ import {
 } from '../../components';
 import {useRefreshReports, useReportList} from '../../hooks/useReports';
 import {spacing} from '../../theme';
+import ChipButton from '../host/ChipButton';
 import {ReportQueueRow} from './ReportRows';
 
 const VIEWS = {
@@ -59,11 +59,9 @@ export default function ReportList() {
         title={view.title}
         style={styles.heading}
         action={
-          <Button
+          <ChipButton
             label={view.switchLabel}
             icon="swap-horizontal"
-            variant="text"
-            size="small"
             onPress={() => setStatus(view.otherStatus)}
           />
         }
@@ -83,6 +81,6 @@ export default function ReportList() {
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  heading: {paddingLeft: spacing.lg},
+  heading: {paddingHorizontal: spacing.lg},
   list: {paddingTop: spacing.xs},
 });
