@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Body
+from sqlalchemy.exc import DBAPIError
 
 from dev.databases import delete_all_rows
 from dev.factory import Factory
@@ -33,8 +34,12 @@ def create_control_router(context: AppContext) -> APIRouter:
     async def reset_state(
         is_seeded: Annotated[bool, Body(alias="isSeeded", embed=True)] = False,
     ) -> None:
-        await delete_all_rows(context.database)
         context.clock.offset = timedelta()
+        try:
+            await delete_all_rows(context.database)
+        except DBAPIError:
+            # A job that inserts rows meanwhile causes a deadlock or a foreign key violation.
+            await delete_all_rows(context.database)
         context.mailer.emails.clear()
         context.payment_gateway.processor.faults = Faults()
         if is_seeded:
