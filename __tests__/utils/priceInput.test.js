@@ -17,7 +17,7 @@ test.each([
 
 test.each([
   ['', 'Enter a price, or 0 for a free event'],
-  ['1,500', 'That comma could mean pence or thousands. Leave it out'],
+  ['1,500', 'Write the price without that comma'],
   ['15.505', 'Use at most two digits for the pence'],
   ['€15', 'Prices are in pounds'],
   ['-5', "A price can't be negative"],

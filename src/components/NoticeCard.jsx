@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, tones} from '../theme';
 import AppText from './AppText';
 import Card from './Card';
+import Icon from './Icon';
 import IconDisc from './IconDisc';
 
 export default function NoticeCard({
@@ -25,6 +26,9 @@ export default function NoticeCard({
             </AppText>
           ) : null}
         </View>
+        {cardProps.onPress && (
+          <Icon name="chevron-forward" size={18} color={tones[tone].content} />
+        )}
       </View>
       {children}
     </Card>

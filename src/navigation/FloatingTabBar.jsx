@@ -1,6 +1,6 @@
 import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   CountBadge,
@@ -8,9 +8,8 @@ import {
   Icon,
   PressableScale,
 } from '../components';
+import {useIsNarrowScreen} from '../hooks/useIsNarrowScreen';
 import {colors, radii, shadows, sizes, spacing} from '../theme';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 // Content fades into the page as it scrolls under the bar.
 const FADE_STOPS = [
@@ -19,7 +18,7 @@ const FADE_STOPS = [
 ];
 
 function TabButton({title, iconName, badgeCount, isSelected, onPress}) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const color = isSelected ? 'onPrimary' : 'primary';
   return (
     <PressableScale

@@ -9,7 +9,7 @@ const REFUSALS = [
   [/^$/, 'Enter a price, or 0 for a free event'],
   [/[$€¥]/, 'Prices are in pounds'],
   [/^£?\s*[-−]/, "A price can't be negative"],
-  [/,\d{3}/, 'That comma could mean pence or thousands. Leave it out'],
+  [/,\d{3}/, 'Write the price without that comma'],
   [/\.\d{3}/, 'Use at most two digits for the pence'],
 ];
 

@@ -2,8 +2,12 @@ import moment from 'moment';
 
 export const NO_BREAK_SPACE = '\u00a0';
 
+export function formatNumber(value) {
+  return value.toLocaleString('en-GB');
+}
+
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatOrdinal(position) {

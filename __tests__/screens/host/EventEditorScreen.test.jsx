@@ -120,7 +120,7 @@ describe('with a new event filled in', () => {
   test('explains an ambiguous price', async () => {
     await userEvent.paste(screen.getByLabelText('Price'), '1,500');
 
-    expect(await screen.findByText(/That comma could mean/)).toBeOnTheScreen();
+    expect(await screen.findByText(/without that comma/)).toBeOnTheScreen();
   });
 
   test('says that an end after midnight is on the next day', async () => {

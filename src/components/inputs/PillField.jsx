@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {spacing} from '../../theme';
 import FieldFrame from './FieldFrame';
 import Pill from './Pill';
@@ -13,6 +14,7 @@ export default function PillField({
   isDisabled = false,
   ...frameProps
 }) {
+  const isNarrow = useIsNarrowScreen();
   const selectedValues = isMultiple ? value : [value];
 
   function handlePress(optionValue) {
@@ -40,7 +42,12 @@ export default function PillField({
             isDisabled={isDisabled}
             isDimmed={isDisabled}
             onPress={() => handlePress(option.value)}
-            style={isJustified && styles.justifiedPill}
+            style={
+              isJustified && [
+                styles.justifiedPill,
+                isNarrow && styles.halfWidthPill,
+              ]
+            }
           />
         ))}
       </View>
@@ -51,4 +58,5 @@ export default function PillField({
 const styles = StyleSheet.create({
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   justifiedPill: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  halfWidthPill: {flexBasis: '40%'},
 });

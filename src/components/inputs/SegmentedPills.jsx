@@ -24,7 +24,10 @@ export default function SegmentedPills({
           badgeCount={option.badgeCount}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[
+            styles.segment,
+            option.badgeCount > 0 && styles.badgedSegment,
+          ]}
         />
       ))}
     </View>
@@ -34,4 +37,5 @@ export default function SegmentedPills({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
   segment: {flex: 1, paddingHorizontal: spacing.xs},
+  badgedSegment: {minWidth: 104},
 });

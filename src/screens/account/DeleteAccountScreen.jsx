@@ -20,7 +20,9 @@ function describeDeletion({refundPence, forfeitPence}) {
     refundPence > 0 &&
       `We'll refund ${formatAmount(refundPence)} to your card.`,
     forfeitPence > 0 &&
-      `You'll lose ${formatAmount(forfeitPence)} that it's too late to refund.`,
+      `You'll lose ${formatAmount(
+        forfeitPence,
+      )}, as it's too late for a refund.`,
     "Your profile, photos and chats can't be brought back.",
   ]
     .filter(Boolean)

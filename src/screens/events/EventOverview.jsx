@@ -18,7 +18,7 @@ import {
   formatAgeBand,
   formatVenueAddress,
 } from '../../utils/labels';
-import {formatCount} from '../../utils/text';
+import {formatCount, formatNumber} from '../../utils/text';
 import {getSaleChip, hasFewSeatsLeft} from './saleLabels';
 import ViewerNotice from './ViewerNotice';
 
@@ -52,7 +52,7 @@ function SeatsRow({event}) {
   return (
     <ListRow
       leading={icon}
-      title={`${seatsLeft.toLocaleString('en-GB')} of ${formatCount(
+      title={`${formatNumber(seatsLeft)} of ${formatCount(
         capacity,
         'seat',
       )} left`}>

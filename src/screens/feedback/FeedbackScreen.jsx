@@ -1,4 +1,6 @@
+import {StyleSheet, View} from 'react-native';
 import {
+  Card,
   EmptyState,
   PatternHeader,
   QueryState,
@@ -8,7 +10,7 @@ import {
   SkeletonGroup,
 } from '../../components';
 import {useOwnFeedback} from '../../hooks/useFeedback';
-import {radii} from '../../theme';
+import {spacing} from '../../theme';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {showSuccessToast} from '../../utils/toast';
 import FeedbackForm from './FeedbackForm';
@@ -21,7 +23,14 @@ const REFUSAL_TITLES = {
 function FeedbackSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={344} radius={radii.card} />
+      <Card isPadded={false}>
+        <Skeleton height={160} radius={0} />
+        <View style={styles.skeletonLines}>
+          <Skeleton width="60%" height={24} />
+          <Skeleton width="70%" />
+          <Skeleton width="70%" height={44} />
+        </View>
+      </Card>
       <Skeleton width="45%" />
       <Skeleton height={112} />
     </SkeletonGroup>
@@ -62,3 +71,7 @@ export default function FeedbackScreen({route, navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeletonLines: {alignItems: 'center', gap: spacing.lg, padding: spacing.xxl},
+});

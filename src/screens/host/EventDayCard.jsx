@@ -5,15 +5,14 @@ import {useEventDashboard} from '../../hooks/useHosting';
 import {spacing} from '../../theme';
 import {formatTime} from '../../utils/dateTime';
 import {formatAmount} from '../../utils/price';
+import {formatNumber} from '../../utils/text';
 import GenderBalance from './GenderBalance';
 
 const UNKNOWN_FIGURE = '–';
 
 /** A fraction of three-digit numbers does not fit a third of a small screen. */
-function getSoldFigure({soldCount, capacity}) {
-  return capacity < 100
-    ? {value: `${soldCount}/${capacity}`, label: 'Sold'}
-    : {value: soldCount, label: `Sold of ${capacity}`};
+function formatSoldFigure({soldCount, capacity}) {
+  return capacity < 100 ? `${soldCount}/${capacity}` : formatNumber(soldCount);
 }
 
 /** Check-in stays reachable while the dashboard's figures are loading or unavailable. */
@@ -33,7 +32,7 @@ export default function EventDayCard({event}) {
       />
       <View style={styles.body}>
         <View style={styles.figures}>
-          <StatFigure {...getSoldFigure(event)} />
+          <StatFigure label="Sold" value={formatSoldFigure(event)} />
           <StatFigure
             label="Checked in"
             value={dashboard?.checkedInCount ?? UNKNOWN_FIGURE}

@@ -3,23 +3,23 @@ import {memo} from 'react';
 import {Card, Chip, EventRow} from '../../components';
 import {formatDate} from '../../utils/dateTime';
 import {formatDateWithYear} from '../../utils/eventDates';
+import {formatNumber} from '../../utils/text';
 import {PHASE_CHIPS} from './hostLabels';
 
 const LABELLED_PHASES = ['draft', 'picks_open', 'cancelled'];
 
 function describeEvent({phase, startsAt, timeZone, soldCount, capacity}) {
+  const date = formatDate(startsAt, timeZone);
+  const sold = formatNumber(soldCount);
   switch (phase) {
     case 'draft':
-      return formatDate(startsAt, timeZone);
+      return date;
     case 'cancelled':
       return formatDateWithYear(startsAt, timeZone);
     case 'completed':
-      return `${formatDateWithYear(startsAt, timeZone)} · ${soldCount} sold`;
+      return `${formatDateWithYear(startsAt, timeZone)} · ${sold} sold`;
     default:
-      return `${formatDate(
-        startsAt,
-        timeZone,
-      )} · ${soldCount} of ${capacity} sold`;
+      return `${date} · ${sold} of ${formatNumber(capacity)} sold`;
   }
 }
 

@@ -19,7 +19,9 @@ function TicketField({label, value}) {
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={2}>
+      <AppText
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        numberOfLines={isCompact ? 1 : 2}>
         {value}
       </AppText>
     </View>

@@ -37,7 +37,7 @@ const LINKS = [
     routeName: 'CloseRound',
     icon: 'heart-outline',
     title: 'Matching round',
-    subtitle: 'Picks sent and matches made',
+    subtitle: 'Picks and matches',
     isShown: hasEnded,
   },
   {

@@ -3,7 +3,7 @@ import {toInstant, toWallClock} from '../../../utils/dateTime';
 import {hostMessages} from '../../../utils/errorMessages/hostMessages';
 import {formatAmount} from '../../../utils/price';
 import {parsePrice} from '../../../utils/priceInput';
-import {countCodePoints} from '../../../utils/text';
+import {countCodePoints, formatNumber} from '../../../utils/text';
 import {getEndWallClock, getStartWallClock} from './eventFormValues';
 
 export const MAX_PARAGRAPH_LENGTH = 2000;
@@ -101,7 +101,7 @@ export const eventSchema = object({
   capacity: createIntegerRule(
     1,
     MAX_CAPACITY,
-    `Enter 1 to ${MAX_CAPACITY} seats`,
+    `Enter 1 to ${formatNumber(MAX_CAPACITY)} seats`,
   ),
   price: createRule(findPriceError),
   venueName: createTextRule(80, "Enter the venue's name"),
