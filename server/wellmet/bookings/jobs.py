@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import any_, bindparam, delete, func, select
 
 from wellmet.bookings.allocation import has_seat_for
 from wellmet.bookings.cancellation import end_expired_holds
@@ -55,15 +55,14 @@ async def offer_seats_to_newly_eligible_users(context: AppContext) -> None:
 
 
 async def purge_ended_waitlists(context: AppContext) -> None:
+    # Completing or cancelling an event deletes its waitlist.
+    ended_event_ids = select(Event.id).where(
+        Event.status == EventStatus.PUBLISHED, Event.ends_at <= context.clock.get_time()
+    )
+    # An array, because for a join the planner prefers to scan every waitlist.
+    has_ended = WaitlistEntry.event_id == any_(func.array(ended_event_ids.scalar_subquery()))
     async with context.database.begin_transaction() as session:
-        await session.execute(
-            delete(WaitlistEntry).where(
-                WaitlistEntry.event_id == Event.id,
-                # Completing or cancelling an event deletes its waitlist.
-                Event.status == EventStatus.PUBLISHED,
-                Event.ends_at <= context.clock.get_time(),
-            )
-        )
+        await session.execute(delete(WaitlistEntry).where(has_ended))
 
 
 JOBS = [
