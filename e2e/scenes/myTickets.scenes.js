@@ -29,6 +29,7 @@ const ROWS = [
       title: 'Quiz for One, Table for Six',
       type: 'other',
       startsAt: getEveningInDays(11),
+      capacity: 1,
     },
   ],
   [
@@ -46,6 +47,14 @@ async function openMyTickets(app, rows = []) {
   const user = await app.server.callFactory('create_attendee');
   for (const [methodName, eventColumns] of rows) {
     const event = await app.server.callFactory('create_event', eventColumns);
+    if (methodName === 'create_waitlist_entry') {
+      // With a free seat, a job would turn the entry into an offer.
+      const otherUser = await app.server.callFactory('create_attendee');
+      await app.server.callFactory('create_paid_booking', {
+        eventId: event.id,
+        userId: otherUser.id,
+      });
+    }
     await app.server.callFactory(methodName, {
       eventId: event.id,
       userId: user.id,

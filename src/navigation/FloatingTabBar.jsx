@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   narrowLabel: {fontSize: 11},
-  badge: {position: 'absolute', top: -6, left: 14},
+  badge: {position: 'absolute', top: -5, left: 17},
 });

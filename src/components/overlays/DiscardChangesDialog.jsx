@@ -9,7 +9,7 @@ export default function DiscardChangesDialog({hasChanges}) {
     <ConfirmDialog
       isVisible={isConfirming}
       isDestructive
-      icon="create-outline"
+      icon="create"
       title="Discard your changes?"
       message="What you've entered here hasn't been saved."
       confirmLabel="Discard"

@@ -15,7 +15,7 @@ export default function DownloadDataRow() {
       />
       <MutationDialog
         isVisible={isConfirming}
-        icon="download-outline"
+        icon="download"
         title="Download your data?"
         message="Your browser saves one file with your profile, tickets, picks and messages. Keep it somewhere private."
         confirmLabel="Download"

@@ -41,7 +41,7 @@ export default function SignOutRow({email}) {
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        icon="log-out-outline"
+        icon="log-out"
         title="Sign out?"
         message={describeSignOut(unsentSummary)}
         confirmLabel="Yes, sign out"

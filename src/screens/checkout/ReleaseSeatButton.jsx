@@ -35,7 +35,7 @@ export default function ReleaseSeatButton({booking}) {
         mutation={mutation}
         isVisible={isDialogVisible}
         isDestructive
-        icon="hand-left-outline"
+        icon="hand-left"
         title={`${label}?`}
         message={message}
         confirmLabel={confirmLabel}

@@ -8,7 +8,7 @@ export default function LeaveWaitlistDialog({eventId, isVisible, onClose}) {
       mutation={leaveMutation}
       isVisible={isVisible}
       isDestructive
-      icon="hourglass-outline"
+      icon="hourglass"
       title="Leave the waitlist?"
       message="You'll lose your place. If you join again, you'll start at the back."
       confirmLabel="Leave"

@@ -12,10 +12,19 @@ export default function LaunchScreen({error, onRetry}) {
       <Logo height={36} />
       {error && (
         <>
-          <AppText role="alert" color="onPrimaryMuted" align="center">
+          <AppText
+            role="alert"
+            variant="heading"
+            color="onPrimary"
+            align="center">
             {getErrorMessage(error)}
           </AppText>
-          <Button label="Try again" variant="onNavy" onPress={onRetry} />
+          <Button
+            label="Try again"
+            variant="accent"
+            onPress={onRetry}
+            style={styles.action}
+          />
         </>
       )}
     </View>
@@ -31,4 +40,5 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     backgroundColor: colors.primary,
   },
+  action: {minWidth: 180},
 });

@@ -66,6 +66,7 @@ export default function InboxScreen({navigation}) {
           <EmptyState
             icon="notifications-outline"
             badgeIcon="checkmark"
+            badgeTone="success"
             title="You're all caught up"
             message="News about your tickets, matches and new events will appear here."
             actionLabel="Find an event"

@@ -67,7 +67,7 @@ export default function PicksFooter({picks}) {
       />
       <ConfirmDialog
         isVisible={leaveConfirmation.isConfirming}
-        icon="heart-outline"
+        icon="heart"
         tone="accent"
         title="Leave without submitting?"
         message="Your changes are saved on this phone, but they only count once you submit them."

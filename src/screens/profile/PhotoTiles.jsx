@@ -38,7 +38,11 @@ export function EmptyTile({isFirst, isDisabled, onPress}) {
       onPress={onPress}
       style={styles.tile}>
       <View style={[styles.layer, styles.outline]}>
-        <Icon name="add" size={26} />
+        <Icon
+          name={isFirst ? 'camera' : 'add'}
+          size={26}
+          color={isFirst ? 'primary' : 'outlineStrong'}
+        />
       </View>
     </PressableScale>
   );

@@ -60,6 +60,7 @@ const PROFILE_FIELDS = [
     name: 'bio',
     label: 'About you',
     labelNote: 'optional',
+    placeholder: 'What would you talk about all night?',
     hint: 'Other guests see this only once you match.',
     maxCount: MAX_BIO_LENGTH,
     multiline: true,

@@ -39,7 +39,7 @@ export default function ProfileSetupScreen() {
       />
       <ConfirmDialog
         isVisible={isConfirmingSignOut}
-        icon="log-out-outline"
+        icon="log-out"
         title="Sign out?"
         message={`You're signed in as ${user.email}. What you've entered here won't be saved.`}
         confirmLabel="Sign out"

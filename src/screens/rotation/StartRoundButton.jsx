@@ -21,7 +21,7 @@ export default function StartRoundButton({progress}) {
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        icon="timer-outline"
+        icon="timer"
         tone="accent"
         title="End this round early?"
         message="The next round starts straight away, and you can't go back."

@@ -61,7 +61,7 @@ export default function CancelTicketButton({booking}) {
         mutation={cancelMutation}
         isVisible={isDialogVisible && !isClosed}
         isDestructive
-        icon="ticket-outline"
+        icon="ticket"
         title="Cancel your ticket?"
         message={describeConsequence(booking)}
         confirmLabel="Yes, cancel it"
@@ -70,7 +70,7 @@ export default function CancelTicketButton({booking}) {
       />
       <MessageDialog
         isVisible={isDialogVisible && isClosed}
-        icon="time-outline"
+        icon="time"
         tone="accent"
         title="It's too late to cancel"
         message={`Tickets can be cancelled until 48 hours before the event starts. For this one, that was ${deadline}. Your ticket is still valid.`}

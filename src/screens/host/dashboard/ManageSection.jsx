@@ -74,7 +74,7 @@ export default function ManageSection({event}) {
       <MutationDialog
         mutation={unpublishEvent}
         variables={event.id}
-        icon="eye-off-outline"
+        icon="eye-off"
         title="Return to draft?"
         message="Nobody can see or book this event until you publish it again."
         confirmLabel="Yes, make it a draft"
@@ -84,7 +84,7 @@ export default function ManageSection({event}) {
       <MutationDialog
         mutation={discardDraft}
         variables={event.id}
-        icon="trash-outline"
+        icon="trash"
         isDestructive
         title="Discard this draft?"
         message="You won't be able to get it back."
