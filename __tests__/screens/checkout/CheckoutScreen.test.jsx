@@ -178,6 +178,14 @@ test('a hold that expires during confirmation explains a late payment', async ()
   ).toBeVisible();
 });
 
+test('an attempt that expired with its hold is not called uncharged', async () => {
+  await renderCheckout(
+    buildReleasedBooking('hold_expired', {paymentStatus: 'expired'}),
+  );
+
+  expect(screen.getByText(/If your payment still goes through/)).toBeVisible();
+});
+
 test('Try again starts a new hold', async () => {
   await renderCheckout(buildReleasedBooking('payment_declined'));
   mockBookingChange(CREATE_HOLD, buildHeldBooking({id: 'booking-2'}));

@@ -116,7 +116,11 @@ function getReleasedNotice(booking, {sheetState}) {
       ? NOTICES.paymentCancelled
       : NOTICES.seatReleased;
   }
-  if (booking.paymentStatus === 'pending') {
+  // The server expires an attempt with its hold, before the processor has ruled out a charge.
+  const mayHavePaid =
+    ['pending', 'expired'].includes(booking.paymentStatus) &&
+    sheetState !== 'cancelled';
+  if (mayHavePaid) {
     return NOTICES.paymentUnconfirmed;
   }
   return isOffer ? NOTICES.offerExpired : NOTICES.holdExpired;
