@@ -54,6 +54,23 @@ test('a failed refresh does not remove the saved data', async () => {
   expect(queryClient.getQueryData(['bookings'])).toBe('ticket');
 });
 
+test('only the first three pages of a list are saved', async () => {
+  const queryClient = await restartAfter(client =>
+    client.fetchInfiniteQuery({
+      ...PERSISTED_QUERY,
+      queryFn: ({pageParam}) => `page ${pageParam}`,
+      initialPageParam: 1,
+      getNextPageParam: (lastPage, pages) => pages.length + 1,
+      pages: 5,
+    }),
+  );
+
+  expect(queryClient.getQueryData(['bookings'])).toEqual({
+    pages: ['page 1', 'page 2', 'page 3'],
+    pageParams: [1, 2, 3],
+  });
+});
+
 test('the oldest query is dropped when the size limit is reached', () => {
   const [oldQuery, newQuery] = [1, 2].map(dataUpdatedAt => ({
     state: {dataUpdatedAt, data: 'x'.repeat(100)},

@@ -8,10 +8,22 @@ const CACHE_VERSION = '1';
 const SAVE_INTERVAL_MS = 500;
 // Android cannot read an AsyncStorage value of over 2 MB.
 const MAX_CHARACTER_COUNT = 1_800_000;
+// A launch refreshes every saved page of a list in turn before it shows any of them.
+const MAX_PAGE_COUNT = 3;
 
 /** A query whose last refresh failed keeps its data, and is saved too. */
 function shouldPersistQuery(query) {
   return Boolean(query.meta?.isPersisted) && query.state.data !== undefined;
+}
+
+function limitPageCount(data) {
+  if (!data?.pages) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
 }
 
 /** Return the most recently updated queries whose JSON fits in `maxCharacterCount`. */
@@ -54,6 +66,7 @@ export function persistQueries(queryClient) {
       throttleTime: SAVE_INTERVAL_MS,
     }),
     dehydrateOptions: {
+      serializeData: limitPageCount,
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: shouldPersistQuery,
     },

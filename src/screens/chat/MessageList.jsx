@@ -11,7 +11,7 @@ import {spacing} from '../../theme';
 import EmptyChat from './EmptyChat';
 import MeetingCard from './MeetingCard';
 import MessageRow from './MessageRow';
-import {buildMessageRows} from './messageRows';
+import {buildMessageRows, isFirstOfDay} from './messageRows';
 import {useScrollToSentMessage} from './useScrollToSentMessage';
 
 // A new message scrolls into view near the end of the chat, and moves nothing further up.
@@ -23,7 +23,7 @@ function renderRow({item: row}) {
       message={row.message}
       isOwn={row.isOwn}
       isPending={row.isPending}
-      isFirstOfDay={row.isFirstOfDay}
+      isFirstOfDay={isFirstOfDay(row)}
     />
   );
 }

@@ -2,8 +2,12 @@ function getLocalDay(message) {
   return new Date(message.createdAt).toDateString();
 }
 
+export function isFirstOfDay({message, olderMessage}) {
+  return !olderMessage || getLocalDay(message) !== getLocalDay(olderMessage);
+}
+
 /**
- * Return `{key, message, isOwn, isPending, isFirstOfDay}` for each message, newest first.
+ * Return `{key, message, olderMessage, isOwn, isPending}` for each message, newest first.
  * A message keeps its key when it changes from pending to stored.
  */
 export function buildMessageRows({messages, pendingMessages, otherUserId}) {
@@ -25,9 +29,8 @@ export function buildMessageRows({messages, pendingMessages, otherUserId}) {
     .reverse();
 
   const rows = [...pendingRows, ...storedRows];
-  const days = rows.map(row => getLocalDay(row.message));
   return rows.map((row, index) => ({
     ...row,
-    isFirstOfDay: days[index] !== days[index + 1],
+    olderMessage: rows[index + 1]?.message,
   }));
 }
