@@ -41,6 +41,7 @@ export default function PicksFooter({picks}) {
           <AppText
             variant="caption"
             color="textSecondary"
+            maxFontSizeMultiplier={1.3}
             style={styles.privacyText}>
             They only find out if they pick you too
           </AppText>
