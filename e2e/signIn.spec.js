@@ -41,6 +41,25 @@ test('the session survives a restart', async ({app, page, server}) => {
   await expect(app.getTab('Events')).toBeVisible();
 });
 
+test('a launch shows a role that was granted while the app was closed', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await server.callFactory('create_attendee');
+  const staffUser = await server.callFactory('create_staff');
+  await app.signIn(user.email);
+  await app.waitUntilSaved(user.email);
+  await page.goto('about:blank');
+  await server.sendRequestAs(staffUser.email, `PATCH /staff/users/${user.id}`, {
+    role: 'staff',
+  });
+
+  await page.goto('/');
+
+  await expect(app.getTab('Host')).toBeVisible();
+});
+
 test('a revoked token returns the open app to Welcome', async ({
   app,
   server,

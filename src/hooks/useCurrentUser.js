@@ -5,15 +5,15 @@ import {selectIsSignedIn} from '../store/sessionSlice';
 
 export const CURRENT_USER_KEY = ['currentUser'];
 
-export function useCurrentUserQuery() {
+/** Many components read the user, so by default only foreground and reconnection refresh it. */
+export function useCurrentUserQuery({refetchOnMount = false} = {}) {
   const isSignedIn = useSelector(selectIsSignedIn);
   return useQuery({
     queryKey: CURRENT_USER_KEY,
     queryFn: fetchCurrentUser,
     enabled: isSignedIn,
     meta: {isPersisted: true},
-    // Many components read the user. Launch, foreground and reconnection refresh it.
-    refetchOnMount: false,
+    refetchOnMount,
   });
 }
 

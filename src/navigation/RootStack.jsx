@@ -41,7 +41,12 @@ function getStage(session, user) {
 
 export default function RootStack() {
   const session = useSelector(selectSession);
-  const {data: user, error, refetch} = useCurrentUserQuery();
+  // The saved user can be restored before this mounts, because the providers wait for the insets.
+  const {
+    data: user,
+    error,
+    refetch,
+  } = useCurrentUserQuery({refetchOnMount: true});
   const stage = getStage(session, user);
 
   if (stage === 'launch') {
