@@ -14,7 +14,7 @@ import {colors, radii, shadows, sizes, spacing} from '../theme';
 // Content fades into the page as it scrolls under the bar.
 const FADE_STOPS = [
   {offset: 0, color: 'background', opacity: 0},
-  {offset: 0.55, color: 'background'},
+  {offset: 0.35, color: 'background'},
 ];
 
 function TabButton({title, iconName, badgeCount, isSelected, onPress}) {

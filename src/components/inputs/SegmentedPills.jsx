@@ -37,5 +37,5 @@ export default function SegmentedPills({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
   segment: {flex: 1, paddingHorizontal: spacing.xs},
-  badgedSegment: {minWidth: 104},
+  badgedSegment: {minWidth: 98},
 });

@@ -1,7 +1,14 @@
 import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {AppText, Card, Icon, IconDisc, PressableScale} from '../../components';
+import {
+  AppText,
+  Card,
+  Chip,
+  Icon,
+  IconDisc,
+  PressableScale,
+} from '../../components';
 import {pickChanged, selectPickDraft} from '../../store/pickDraftsSlice';
 import {selectPersonNote} from '../../store/privateNotesSlice';
 import {colors, sizes, spacing} from '../../theme';
@@ -47,19 +54,19 @@ function CandidateTile({eventId, candidate, isSubmitted, onReport, style}) {
           {photoUrl && (
             <Image source={{uri: photoUrl}} style={StyleSheet.absoluteFill} />
           )}
+          {badgeNumber && (
+            <Chip
+              tone="surface"
+              label={`Badge ${badgeNumber}`}
+              style={styles.badge}
+            />
+          )}
         </View>
         <CandidateNote note={note} />
         <View style={styles.details}>
-          <View style={styles.nameRow}>
-            <AppText variant="heading" numberOfLines={2} style={styles.name}>
-              {firstName}
-            </AppText>
-            {badgeNumber && (
-              <AppText
-                variant="label"
-                color="textSecondary">{`Badge ${badgeNumber}`}</AppText>
-            )}
-          </View>
+          <AppText variant="heading" numberOfLines={2}>
+            {firstName}
+          </AppText>
           <View style={styles.choice}>
             <AppText
               variant="chip"
@@ -95,14 +102,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.divider,
   },
   details: {flexGrow: 1, padding: spacing.md, paddingTop: spacing.sm},
-  nameRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
+  badge: {
+    position: 'absolute',
+    bottom: 6,
+    left: 6,
+    minHeight: 22,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 0,
   },
-  name: {maxWidth: '100%'},
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,7 +39,7 @@ export function EmptyTile({isFirst, isDisabled, onPress}) {
       style={styles.tile}>
       <View style={[styles.layer, styles.outline]}>
         <Icon
-          name={isFirst ? 'camera' : 'add'}
+          name={isFirst ? 'image' : 'add'}
           size={26}
           color={isFirst ? 'primary' : 'outlineStrong'}
         />
