@@ -9,7 +9,9 @@ import {test} from './test';
 // After a resize or a scroll, insets and layout handlers take a few frames to apply.
 const LAYOUT_DELAY_MS = 250;
 
-async function waitUntilPainted(page) {
+export async function waitUntilPainted(page) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(() =>
     Promise.allSettled([
