@@ -7,6 +7,7 @@ from wellmet.app import create_app
 from wellmet.core.clock import SystemClock
 from wellmet.core.context import Adapters
 from wellmet.core.database import Database
+from wellmet.core.garbage_collection import configure_garbage_collector
 from wellmet.core.logging import configure_logging
 from wellmet.core.settings import Settings, load_settings
 from wellmet.notifications.push_sender import SocketPushSender
@@ -27,3 +28,4 @@ app = create_app(
         push_sender=SocketPushSender(database),
     ),
 )
+configure_garbage_collector()
