@@ -6,7 +6,7 @@ from collections.abc import Awaitable, Callable, Iterable
 import psycopg
 import structlog
 from sqlalchemy import ARRAY, Text, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from wellmet.core.database import CONNECT_TIMEOUT_SECONDS
 
@@ -21,7 +21,9 @@ _NOTIFY = select(
 )
 
 
-async def publish_ids(session: AsyncSession, *, topic: str, ids: Iterable[object]) -> None:
+async def publish_ids(
+    session: AsyncSession | AsyncConnection, *, topic: str, ids: Iterable[object]
+) -> None:
     """Send each of ids, as text, to topic's handler in every process when session commits."""
     await session.execute(_NOTIFY, {"messages": [f"{topic} {row_id}" for row_id in ids]})
 

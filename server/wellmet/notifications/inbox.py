@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wellmet.core.database import AnyRow
 from wellmet.core.pagination import TIME_AND_ID_KEY, Page, decode_cursor, split_page
 from wellmet.notifications.local_schedule import list_scheduled_notifications
 from wellmet.notifications.models import Notification
@@ -23,7 +24,7 @@ _SELECT_UNREAD = (
 )
 
 
-def build_notification_response(notification: Notification) -> NotificationResponse:
+def build_notification_response(notification: Notification | AnyRow) -> NotificationResponse:
     return NotificationResponse(
         id=notification.id,
         payload=parse_payload(notification.kind, notification.payload),

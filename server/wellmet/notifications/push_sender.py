@@ -17,5 +17,5 @@ class SocketPushSender:
 
     async def send(self, user_id: UUID, kind: str, payload: Mapping[str, Any]) -> None:
         key = parse_payload(kind, payload).get_deduplication_key()
-        async with self._database.begin_transaction() as session:
-            await publish_ids(session, topic=NOTIFICATION_TOPIC, ids=[f"{user_id} {key}"])
+        async with self._database.open_autocommit_connection() as connection:
+            await publish_ids(connection, topic=NOTIFICATION_TOPIC, ids=[f"{user_id} {key}"])
