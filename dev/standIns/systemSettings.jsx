@@ -34,6 +34,15 @@ function SettingsDialog({onClose}) {
   );
 }
 
+/** AppState follows this, so the app is in the background while Settings is open. */
+function setVisibilityState(value) {
+  Object.defineProperty(document, 'visibilityState', {
+    value,
+    configurable: true,
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 async function openAppSettings() {
   const container = document.body.appendChild(document.createElement('div'));
   const root = createRoot(container);
@@ -41,10 +50,11 @@ async function openAppSettings() {
   function closeDialog() {
     root.unmount();
     container.remove();
-    // AppState then reports 'active', as it does after the real Settings app.
-    document.dispatchEvent(new Event('visibilitychange'));
+    setVisibilityState('visible');
+    delete document.visibilityState;
   }
 
+  setVisibilityState('hidden');
   root.render(<SettingsDialog onClose={closeDialog} />);
 }
 
