@@ -3,7 +3,7 @@ from sqlalchemy import any_, bindparam, delete, func, select
 from wellmet.bookings.allocation import has_seat_for
 from wellmet.bookings.cancellation import end_expired_holds
 from wellmet.bookings.eligibility import is_eligible
-from wellmet.bookings.models import Booking, BookingStatus, WaitlistEntry
+from wellmet.bookings.models import Booking, WaitlistEntry
 from wellmet.bookings.offers import offer_free_seats
 from wellmet.core.context import AppContext
 from wellmet.core.jobs import Job, isolate_event_failure
@@ -13,7 +13,9 @@ from wellmet.users.models import User
 
 _SELECT_EVENTS_WITH_EXPIRED_HOLDS = (
     select(Booking.event_id)
-    .where(Booking.status == BookingStatus.HELD, Booking.hold_expires_at <= bindparam("now"))
+    .where(
+        Booking.is_active, Booking.paid_at.is_(None), Booking.hold_expires_at <= bindparam("now")
+    )
     .distinct()
 )
 _SELECT_USERS_WAITING_FOR_FREE_SEATS = (

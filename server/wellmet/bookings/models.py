@@ -65,7 +65,13 @@ class Booking(Base):
             unique=True,
             postgresql_where=text("is_active"),
         ),
-        Index(None, "hold_expires_at", postgresql_where=text("status = 'held'")),
+        # The held bookings, for the expiry job alone. Statistics from before a rush say that there
+        # are none, so with "status = 'held'" every lookup of one hold would scan this whole index.
+        Index(
+            "ix_bookings_unpaid_hold_expires_at",
+            "hold_expires_at",
+            postgresql_where=text("is_active AND paid_at IS NULL"),
+        ),
         UniqueConstraint("event_id", "badge_number"),
     )
 
