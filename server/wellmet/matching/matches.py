@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, or_, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, case, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wellmet.core.broadcast import publish_ids
@@ -83,7 +83,8 @@ async def _set_state(
     )
     result = await session.execute(
         update(Match)
-        .where(Match.id.in_(locked_ids))
+        # With IN, the planner overestimates the due matches and scans the table.
+        .where(Match.id == any_(func.array(locked_ids.scalar_subquery())))
         .values(state=state)
         .returning(Match.id, Match.channel_id)
     )
