@@ -70,7 +70,7 @@ async def hold_seat(
     The decision is made on an unlocked read, so the refusals of an on-sale rush never queue for the
     event's lock. If a parallel change has outdated that read, the decision is made again.
     """
-    for _ in range(MAX_HOLD_ATTEMPTS):
+    for attempt_index in range(MAX_HOLD_ATTEMPTS):
         record = await fetch_event_record(context, event_id=event_id, viewer_id=user.id)
         now = context.clock.get_time()
         if record.booking_id and record.booking_status is BookingStatus.HELD:
@@ -79,5 +79,7 @@ async def hold_seat(
             booking = await _create_hold(context, record, user, chosen_side=chosen_side, now=now)
         if booking is not None:
             return booking
-        user = await authenticate_session(context, user.session_id)
+        # A first failure is usually the last seat going, which the next read of the event shows.
+        if attempt_index > 0:
+            user = await authenticate_session(context, user.session_id)
     raise ServiceUnavailableError(f"event_id={event_id} changed during every attempt to book it")
